@@ -1,0 +1,56 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import {
+  follow,
+  type AccessFacts,
+  type BatteryFacts,
+  type BluetoothDevice,
+  type MediaSession,
+  type Phone,
+  type ScreenFacts,
+  type Source,
+  type SystemFacts,
+  type Unsubscribe,
+} from '@/phone';
+
+export type Readable<Value> = Pick<StoreApi<Value>, 'getState' | 'getInitialState' | 'subscribe'>;
+
+/** The phone's latest facts, readable at once. They stay in memory. */
+export interface Facts {
+  screen: Readable<ScreenFacts>;
+  system: Readable<SystemFacts>;
+  access: Readable<AccessFacts>;
+  foregroundApp: Readable<string | null>;
+  appOpen: Readable<boolean>;
+  online: Readable<boolean>;
+  battery: Readable<BatteryFacts>;
+  bluetooth: Readable<BluetoothDevice[]>;
+  mediaSessions: Readable<MediaSession[]>;
+}
+
+export async function followFacts(phone: Phone, own: (stop: Unsubscribe) => void): Promise<Facts> {
+  const arrivals: Promise<void>[] = [];
+
+  function mirror<Value>(source: Source<Value>): Readable<Value> {
+    // Nobody gets the store before its first value has arrived.
+    const store = createStore<Value>(() => undefined as Value);
+    const { ready, stop } = follow(source, (value) => store.setState(value, true));
+    arrivals.push(ready);
+    own(stop);
+    return store;
+  }
+
+  const facts: Facts = {
+    screen: mirror(phone.screen),
+    system: mirror(phone.system),
+    access: mirror(phone.permissions.access),
+    foregroundApp: mirror(phone.foregroundApp),
+    appOpen: mirror(phone.appOpen),
+    online: mirror(phone.online),
+    battery: mirror(phone.battery),
+    bluetooth: mirror(phone.bluetooth),
+    mediaSessions: mirror(phone.media.sessions),
+  };
+  await Promise.all(arrivals);
+  return facts;
+}
