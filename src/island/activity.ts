@@ -63,8 +63,12 @@ export interface Activity<Payload = unknown> {
   expiresAt?: number;
   /** Lets the island go idle although it is there. */
   letsIslandRest?: boolean;
-  /** Never takes the bubble, and is not something that keeps motion looping. */
+  /** Never takes the bubble. */
   ambient?: boolean;
+  /** Nothing is going on in it, so it does not keep motion looping. */
+  still?: boolean;
+  /** Not in the queue: it opens from the bare notch and is the last of the cards. */
+  onRequest?: boolean;
   previewLine?: PreviewLine;
   redDot?: boolean;
   /** Called once its time is up or a control has dismissed it. */

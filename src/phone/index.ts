@@ -41,8 +41,8 @@ export interface Phone {
   appOpen: Source<boolean>;
   online: Source<boolean>;
   battery: Source<BatteryFacts>;
-  /** The connected devices; none without the permission. */
-  bluetooth: Source<BluetoothDevice[]>;
+  /** The connected devices; null without the permission. */
+  bluetooth: Source<BluetoothDevice[] | null>;
   notifications: Notifications;
   media: Media;
   calls: Calls;

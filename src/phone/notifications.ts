@@ -132,8 +132,9 @@ export interface Notifications {
   fireAction(key: string, action: ActionRef): Promise<void>;
   /** Fires one of a CallStyle notification's own intents. */
   fireCallIntent(key: string, verb: CallVerb): Promise<void>;
+  /** Also works for a while after the notification is removed, so that a draft can be sent. */
   reply(key: string, actionIndex: number, text: string): Promise<void>;
-  /** Fires the content intent, and clears an auto-cancel notification as a tap in the shade does. */
+  /** Does what a tap in the shade does: unlocks, fires the content intent and obeys auto-cancel. */
   open(key: string): Promise<void>;
   /** Asks Android to bind a listener that is granted but not connected. */
   reconnect(): Promise<void>;
