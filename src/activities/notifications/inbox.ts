@@ -1,0 +1,86 @@
+import { MOST_PER_MODULE, type FeedEvent, type Posted } from '../feed';
+import type { MessageReading } from '../recognition/reading';
+import { News } from './news';
+
+export interface Note extends Posted<MessageReading> {
+  edition: number;
+  arrivedAt: number;
+  draft: string;
+  /** Its source has cleared it, and it stays only for the draft. */
+  cleared: boolean;
+}
+
+function sameActions(a: Posted, b: Posted): boolean {
+  return JSON.stringify(a.raw.actions) === JSON.stringify(b.raw.actions);
+}
+
+/** The notifications that are on the island, oldest first, with their drafts. */
+export class Inbox {
+  readonly notes = new Map<string, Note>();
+  private readonly news = new News();
+  private editions = 0;
+
+  receive(event: FeedEvent, now: number): void {
+    if (event.type === 'removed') return this.clear(event.key);
+    if (event.type !== 'snapshot') return this.take(event.posted, event.type === 'posted', now);
+    const posted = new Set(event.all.map(({ raw }) => raw.key));
+    for (const key of this.news.keys()) if (!posted.has(key)) this.clear(key);
+    for (const backlog of event.all) this.take(backlog, false, now);
+  }
+
+  setDraft(key: string, draft: string): void {
+    const note = this.notes.get(key);
+    if (note) this.notes.set(key, { ...note, draft });
+  }
+
+  /** A newer message under the same key stays. */
+  drop({ raw, edition }: Note): void {
+    if (this.notes.get(raw.key)?.edition === edition) this.notes.delete(raw.key);
+  }
+
+  private take(posted: Posted, mayAlert: boolean, now: number): void {
+    const { raw, reading, app } = posted;
+    const shown = this.notes.get(raw.key);
+    if (reading.kind !== 'notification' && reading.kind !== 'ignore') return this.clear(raw.key);
+
+    const isNews = this.news.take(raw);
+    if (reading.kind === 'ignore') {
+      // A button must never fire another action than the one that it names.
+      if (shown && !sameActions(shown, posted)) this.withdraw(shown);
+    } else if (isNews && mayAlert) {
+      const draft = shown?.draft ?? '';
+      const edition = ++this.editions;
+      this.notes.delete(raw.key);
+      this.notes.set(raw.key, {
+        raw,
+        reading,
+        app,
+        edition,
+        arrivedAt: now,
+        draft,
+        cleared: false,
+      });
+      this.trim();
+    } else if (shown) {
+      this.notes.set(raw.key, { ...shown, raw, reading, cleared: false });
+    }
+  }
+
+  private clear(key: string): void {
+    this.news.cleared(key);
+    const note = this.notes.get(key);
+    if (note) this.withdraw(note);
+  }
+
+  private withdraw(note: Note): void {
+    if (note.draft) this.notes.set(note.raw.key, { ...note, cleared: true });
+    else this.drop(note);
+  }
+
+  private trim(): void {
+    for (const note of this.notes.values()) {
+      if (this.notes.size <= MOST_PER_MODULE) return;
+      if (!note.draft) this.drop(note);
+    }
+  }
+}

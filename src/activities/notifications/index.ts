@@ -1,0 +1,131 @@
+import type { Activity } from '@/island/activity';
+import { watch } from '@/lib/readable';
+import { formatMinutes, MINUTE, nextBeat, SECOND } from '@/lib/time';
+import { appIconId, type PictureId } from '@/phone';
+
+import { inertControls } from '../controls';
+import { trackPosted } from '../feed';
+import { exposureOf, HIDDEN_WHILE_LOCKED, type Exposure } from '../lockScreen';
+import type { ActivityModule } from '../module';
+import { Inbox, type Note } from './inbox';
+import { noteControls } from './noteControls';
+
+export interface NotificationPayload {
+  appIcon: PictureId | null;
+  /** The sender's picture. */
+  picture: PictureId | null;
+  /** What the `reply` control would send. */
+  draft: string;
+  setDraft(draft: string): void;
+}
+
+interface Face {
+  app: string;
+  title: string;
+  text: string;
+  picture: PictureId | null;
+}
+
+function faceOf({ raw, reading, app }: Note, exposure: Exposure): Face {
+  if (exposure === 'app') return { app, title: app, text: HIDDEN_WHILE_LOCKED, picture: null };
+  return {
+    app,
+    title: reading.title,
+    text: reading.sender ? `${reading.sender}: ${reading.text}` : reading.text,
+    picture: raw.messages?.at(-1)?.senderPicture ?? raw.largeIcon ?? null,
+  };
+}
+
+function shown(
+  { app, title, text }: Face,
+  arrivedAt: number,
+): Pick<Activity, 'kind' | 'priority' | 'wording' | 'nextTickAt'> {
+  return {
+    kind: 'notifications',
+    priority: 40,
+    wording(now) {
+      const minutes = Math.floor((now - arrivedAt) / MINUTE);
+      const status = minutes > 0 ? `${formatMinutes(minutes)} ago` : 'now';
+      return { source: app, status, title, detail: text, value: title };
+    },
+    nextTickAt: (now, expanded) => (expanded ? nextBeat(arrivedAt, now, MINUTE) : null),
+  };
+}
+
+export const notifications: ActivityModule<NotificationPayload> = {
+  switchedBy: 'notifications',
+  needs: 'notificationAccess',
+
+  start({ phone, facts, stores, feed, own }, publish) {
+    const inbox = new Inbox();
+    const calls = trackPosted(feed, ({ reading }) => reading.kind === 'call' || null);
+    let built = new WeakMap<Note, Activity<NotificationPayload>>();
+
+    function build(note: Note, exposure: Exposure): Activity<NotificationPayload> {
+      const { notifDisplaySec, notifPreviewLine } = stores.settings.getState();
+      const { key, packageName } = note.raw;
+      const face = faceOf(note, exposure);
+      const unlocked = exposure === 'everything';
+      const previews = notifPreviewLine && calls.getState().length === 0 && exposure !== 'app';
+
+      function setDraft(draft: string): void {
+        inbox.setDraft(key, draft);
+        offer();
+      }
+
+      return {
+        ...shown(face, note.arrivedAt),
+        id: `notification:${key}`,
+        edition: note.edition,
+        ruledBy: packageName,
+        displayMs: note.draft ? undefined : notifDisplaySec * SECOND,
+        still: note.draft !== '',
+        previewLine: previews ? { sender: face.title, text: face.text } : undefined,
+        controls: noteControls(phone, note, unlocked, () => setDraft('')),
+        payload: {
+          appIcon: appIconId(packageName),
+          picture: face.picture,
+          draft: unlocked ? note.draft : '',
+          setDraft,
+        },
+        onDismissed() {
+          inbox.drop(note);
+          offer();
+        },
+      };
+    }
+
+    function offer(): void {
+      const activities: Activity<NotificationPayload>[] = [];
+      for (const note of inbox.notes.values()) {
+        const exposure = exposureOf(note.raw, facts.screen.getState(), facts.system.getState());
+        if (exposure !== 'nothing') {
+          const activity = built.get(note) ?? build(note, exposure);
+          built.set(note, activity);
+          activities.push(activity);
+        } else if (!note.draft) {
+          inbox.drop(note);
+        }
+      }
+      publish(activities);
+    }
+
+    feed.subscribe((event) => {
+      inbox.receive(event, phone.clock.now());
+      offer();
+    });
+    own(
+      watch([facts.screen, facts.system, stores.settings, calls], () => {
+        built = new WeakMap();
+        offer();
+      }),
+    );
+  },
+
+  preview: (now) => ({
+    ...shown({ app: 'App', title: 'Sender', text: 'A message shows here.', picture: null }, now),
+    id: 'notification:preview',
+    controls: inertControls({ reply: 'Send', open: 'Open' }),
+    payload: { appIcon: null, picture: null, draft: '', setDraft() {} },
+  }),
+};
