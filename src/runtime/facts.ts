@@ -1,5 +1,6 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
+import type { Readable } from '@/lib/readable';
 import {
   follow,
   type AccessFacts,
@@ -13,8 +14,6 @@ import {
   type Unsubscribe,
 } from '@/phone';
 
-export type Readable<Value> = Pick<StoreApi<Value>, 'getState' | 'getInitialState' | 'subscribe'>;
-
 /** The phone's latest facts, readable at once. They stay in memory. */
 export interface Facts {
   screen: Readable<ScreenFacts>;
@@ -24,7 +23,7 @@ export interface Facts {
   appOpen: Readable<boolean>;
   online: Readable<boolean>;
   battery: Readable<BatteryFacts>;
-  bluetooth: Readable<BluetoothDevice[]>;
+  bluetooth: Readable<BluetoothDevice[] | null>;
   mediaSessions: Readable<MediaSession[]>;
 }
 

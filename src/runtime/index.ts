@@ -1,12 +1,18 @@
+import { followCharge } from '@/activities/battery/charge';
+import { openFeed } from '@/activities/feed';
+import type { Basics, ModuleContext } from '@/activities/module';
+import { startWeather } from '@/activities/weather/service';
 import type { Phone, Unsubscribe } from '@/phone';
-import { openStores, type Stores } from '@/stores';
+import { openStores } from '@/stores';
 
-import { followFacts, type Facts } from './facts';
+import { followFacts } from './facts';
+import { startIsland, type Island } from './island';
+import { createPictureCache, type PictureCache } from './pictureCache';
+import { followSetup } from './setup';
 
-export interface Runtime {
-  phone: Phone;
-  stores: Stores;
-  facts: Facts;
+export interface Runtime extends ModuleContext {
+  island: Island;
+  pictures: PictureCache;
   stop(): void;
 }
 
@@ -15,5 +21,22 @@ export async function startRuntime(phone: Phone): Promise<Runtime> {
   const stops: Unsubscribe[] = [];
   const own = (stop: Unsubscribe): void => void stops.push(stop);
   const [stores, facts] = await Promise.all([openStores(phone), followFacts(phone, own)]);
-  return { phone, stores, facts, stop: () => stops.splice(0).forEach((stop) => stop()) };
+
+  const basics: Basics = { phone, stores, facts, own };
+  followSetup(basics);
+  const context: ModuleContext = {
+    ...basics,
+    feed: openFeed(basics),
+    charge: followCharge(basics),
+    weather: startWeather(basics),
+  };
+  const island = startIsland(context);
+  phone.notifications.requestSnapshot();
+
+  return {
+    ...context,
+    island,
+    pictures: createPictureCache(phone.pictures),
+    stop: () => stops.splice(0).forEach((stop) => stop()),
+  };
 }
