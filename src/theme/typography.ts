@@ -29,3 +29,18 @@ export const TYPE = {
 } as const satisfies Record<string, TypeStyle>;
 
 export type TypeVariant = keyof typeof TYPE;
+
+export const WEIGHTS = {
+  regular: '400',
+  medium: '500',
+  semibold: '600',
+  bold: '700',
+  mono: '400',
+} as const satisfies Record<FontName, string>;
+
+// Inter has Latin, Greek and Cyrillic. Emoji and signs fall back one by one and look right.
+const LETTER_BEYOND_INTER = /(?![\u0000-\u052f\u1d00-\u218f])\p{L}/u;
+
+export function needsSystemFont(text: string): boolean {
+  return LETTER_BEYOND_INTER.test(text);
+}
