@@ -1,9 +1,13 @@
 export const TITLE_LIMIT = 200;
 export const BODY_LIMIT = 2000;
 
-// Hermes has no Intl.Segmenter. This keeps flags, modifiers, marks and joined emoji whole.
-const CHARACTER =
-  /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:[\p{M}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}\u1160-\u11ff]|\u200d.?)*/gsu;
+const FLAG = String.raw`[\u{1f1e6}-\u{1f1ff}]{2}`;
+const CONJUNCT = String.raw`[\u094d\u09cd\u0acd\u0b4d\u0c4d\u0d4d]\p{L}`;
+const MODIFIER = String.raw`[\p{M}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}\u1160-\u11ff]`;
+const JOINED = String.raw`\u200d.?`;
+
+// Hermes has no Intl.Segmenter.
+const CHARACTER = new RegExp(`${FLAG}|.(?:${CONJUNCT}|${MODIFIER}|${JOINED})*`, 'gsu');
 const MOST_UNITS_PER_CHARACTER = 16;
 
 // Joiners stay, since emoji and several scripts are spelt with them.
@@ -24,8 +28,9 @@ export function cut(text: string, limit: number): string {
   return `${all.slice(0, Math.min(limit, all.length) - 1).join('')}…`;
 }
 
-function clean(text: string | null | undefined, limit: number, gaps: RegExp): string {
-  const head = (text ?? '').slice(0, limit * MOST_UNITS_PER_CHARACTER * 2);
+function clean(text: unknown, limit: number, gaps: RegExp): string {
+  if (typeof text !== 'string') return '';
+  const head = text.slice(0, limit * MOST_UNITS_PER_CHARACTER * 2);
   return cut(head.replace(CONTROLS_AND_DIRECTION_MARKS, '').replace(gaps, ' ').trim(), limit);
 }
 
