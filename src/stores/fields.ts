@@ -22,3 +22,14 @@ export function rangedField(range: Range, fallback: number): z.ZodType<number> {
 export function switchField(fallback: boolean): z.ZodType<boolean> {
   return z.boolean().catch(fallback);
 }
+
+/** A list in which a bad entry is left out alone. */
+export function listField<Entry>(entry: z.ZodType<Entry>): z.ZodType<Entry[]> {
+  return z
+    .array(entry.nullable().catch(null))
+    .transform((entries) => entries.filter((one) => one !== null))
+    .catch([]);
+}
+
+/** Milliseconds since 1970, within the dates that can be written. */
+export const timeField = z.number().min(0).max(8.64e15);

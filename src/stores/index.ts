@@ -1,49 +1,42 @@
 import type { z } from 'zod';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Phone } from '@/phone';
 
-import { appRulesSchema, hiddenAppsSchema, type AppRules, type HiddenApps } from './apps';
-import { modulesSchema, type ModuleSwitches } from './modules';
-import { settingsSchema, type Settings } from './settings';
-import { setupSchema, type Setup } from './setup';
-import { themeChoiceSchema, type ThemeChoice } from './theme';
-import {
-  weatherCacheSchema,
-  weatherSettingsSchema,
-  type WeatherCache,
-  type WeatherSettings,
-} from './weather';
+import { appRulesSchema, hiddenAppsSchema } from './apps';
+import { crashLogSchema } from './crashes';
+import { modulesSchema } from './modules';
+import { presetListSchema } from './presets';
+import { openSavedStores, type SavedStores } from './saving';
+import { settingsSchema } from './settings';
+import { setupSchema } from './setup';
+import { themeChoiceSchema } from './theme';
+import { weatherCacheSchema, weatherSettingsSchema } from './weather';
+
+const SCHEMAS = {
+  settings: settingsSchema,
+  modules: modulesSchema,
+  presets: presetListSchema,
+  appRules: appRulesSchema,
+  hiddenApps: hiddenAppsSchema,
+  weatherSettings: weatherSettingsSchema,
+  weatherCache: weatherCacheSchema,
+  theme: themeChoiceSchema,
+  setup: setupSchema,
+  crashes: crashLogSchema,
+};
+
+export type StoreName = keyof typeof SCHEMAS;
+export type StoredData = { [Name in StoreName]: z.infer<(typeof SCHEMAS)[Name]> };
 
 /** What the owner chose. Each store holds plain data and saves itself on `setState`. */
-export interface Stores {
-  settings: StoreApi<Settings>;
-  modules: StoreApi<ModuleSwitches>;
-  appRules: StoreApi<AppRules>;
-  hiddenApps: StoreApi<HiddenApps>;
-  weatherSettings: StoreApi<WeatherSettings>;
-  weatherCache: StoreApi<WeatherCache>;
-  theme: StoreApi<ThemeChoice>;
-  setup: StoreApi<Setup>;
+export type Stores = SavedStores<StoredData>;
+
+export function openStores(phone: Pick<Phone, 'storage' | 'clock'>): Promise<Stores> {
+  return openSavedStores<StoredData>(phone, SCHEMAS);
 }
 
-export async function openStores({ storage }: Pick<Phone, 'storage' | 'clock'>): Promise<Stores> {
-  async function open<Data>(name: string, schema: z.ZodType<Data>): Promise<StoreApi<Data>> {
-    const key = `eyot.${name}`;
-    const text = await storage.get(key);
-    const store = createStore(() => schema.parse(text === null ? {} : JSON.parse(text).data));
-    store.subscribe((data) => void storage.set({ [key]: JSON.stringify({ version: 1, data }) }));
-    return store;
-  }
-
-  return {
-    settings: await open('settings', settingsSchema),
-    modules: await open('modules', modulesSchema),
-    appRules: await open('appRules', appRulesSchema),
-    hiddenApps: await open('hiddenApps', hiddenAppsSchema),
-    weatherSettings: await open('weatherSettings', weatherSettingsSchema),
-    weatherCache: await open('weatherCache', weatherCacheSchema),
-    theme: await open('theme', themeChoiceSchema),
-    setup: await open('setup', setupSchema),
-  };
+/** What all of the stores hold now. */
+export function dataOf(stores: Stores): StoredData {
+  const names = Object.keys(SCHEMAS) as StoreName[];
+  return Object.fromEntries(names.map((name) => [name, stores[name].getState()])) as StoredData;
 }
