@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { groundOf, translucent } from '@/theme/palette';
+import { RADIUS, SPACE } from '@/theme/tokens';
+import { usePalette } from '@/theme/usePalette';
+
+import { Button, type Action } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const ICONS = { danger: 'alert-circle', caution: 'warning', accent: 'information-circle' } as const;
+
+interface BannerProps {
+  tone: keyof typeof ICONS;
+  title: string;
+  message?: string;
+  actions?: Action[];
+}
+
+export function Banner({ tone, title, message, actions = [] }: BannerProps): ReactNode {
+  const color = usePalette()[tone];
+  const colors = { backgroundColor: groundOf(color), borderColor: translucent(color, 0.45) };
+  return (
+    <View role="alert" aria-live="polite" style={[styles.banner, colors]}>
+      <Icon name={ICONS[tone]} tone={tone} />
+      <View style={styles.words}>
+        <Text variant="strong" tone={tone}>
+          {title}
+        </Text>
+        {!!message && <Text>{message}</Text>}
+        {actions.length > 0 && (
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <Button
+                key={action.label}
+                small
+                kind="secondary"
+                style={{ borderColor: colors.borderColor }}
+                {...action}
+              />
+            ))}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    gap: SPACE.md,
+    padding: SPACE.lg,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+  },
+  words: { flex: 1, gap: SPACE.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.sm },
+});

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { css } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { DURATION, RADIUS, SIZE, SPACE } from '@/theme/tokens';
+import { paletteStyles } from '@/theme/usePalette';
+
+import { Button } from './Button';
+import { Text } from './Text';
+import { useReduceMotion } from './useMotion';
+import { currentSnack } from './useSnackbar';
+
+const motion = css.create({
+  rise: {
+    animationName: css.keyframes({ from: { opacity: 0, transform: [{ translateY: SPACE.sm }] } }),
+    animationDuration: DURATION.calm,
+    animationTimingFunction: 'ease-out',
+  },
+});
+
+export function Snackbar(): ReactNode {
+  const styles = useStyles();
+  const still = useReduceMotion();
+  const snack = useStore(currentSnack);
+  if (!snack) return null;
+  const { message, action } = snack;
+  return (
+    <Animated.View key={message} style={!still && motion.rise}>
+      <View role="status" style={styles.bar}>
+        <Text style={styles.message}>{message}</Text>
+        {action && (
+          <Button
+            kind="quiet"
+            small
+            label={action.label}
+            onPress={() => {
+              currentSnack.setState(null, true);
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  bar: {
+    minHeight: SIZE.button,
+    paddingHorizontal: SPACE.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+    borderColor: palette.track,
+    backgroundColor: palette.dark ? palette.well : palette.raised,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+  },
+  message: { flex: 1, padding: SPACE.md },
+}));

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import Animated from 'react-native-reanimated';
+
+import { RADIUS, SIZE } from '@/theme/tokens';
+import { paletteStyles } from '@/theme/usePalette';
+
+import { Tappable } from './Tappable';
+import { useEased } from './useMotion';
+
+const TRACK = { width: 42, height: 26, padding: 3 };
+const KNOB = TRACK.height - 2 * TRACK.padding;
+
+export interface SwitchState {
+  value: boolean;
+  onChange(value: boolean): void;
+  disabled?: boolean;
+}
+
+export function Switch({
+  label,
+  value,
+  onChange,
+  disabled,
+}: SwitchState & { label: string }): ReactNode {
+  return (
+    <Tappable
+      role="switch"
+      label={label}
+      aria-checked={value}
+      disabled={disabled}
+      haptic="toggle"
+      onPress={() => onChange(!value)}
+      style={useStyles().target}
+    >
+      <SwitchTrack on={value} />
+    </Tappable>
+  );
+}
+
+/** The picture of a switch, for a larger control that acts as one. */
+export function SwitchTrack({ on }: { on: boolean }): ReactNode {
+  const styles = useStyles();
+  const eased = useEased(['backgroundColor', 'transform']);
+  return (
+    <Animated.View style={[styles.track, on && styles.trackOn, eased]}>
+      <Animated.View style={[styles.knob, on && styles.knobOn, eased]} />
+    </Animated.View>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  target: {
+    width: SIZE.button,
+    height: SIZE.touch,
+    borderRadius: RADIUS.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  track: { ...TRACK, borderRadius: RADIUS.pill, backgroundColor: palette.track },
+  trackOn: { backgroundColor: palette.accent },
+  knob: {
+    width: KNOB,
+    height: KNOB,
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.faint,
+    transform: [{ translateX: 0 }],
+  },
+  knobOn: { backgroundColor: '#ffffff', transform: [{ translateX: TRACK.width - TRACK.height }] },
+}));
