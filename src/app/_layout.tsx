@@ -1,14 +1,12 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useHandedInsets } from '@/runtime/useHandedInsets';
+import { Themed } from '@/components/shell/Themed';
 
 export default function RootLayout(): ReactNode {
-  const ownInsets = useSafeAreaInsets();
   return (
-    <SafeAreaInsetsContext value={useHandedInsets() ?? ownInsets}>
+    <Themed>
       <Stack screenOptions={{ headerShown: false }} />
-    </SafeAreaInsetsContext>
+    </Themed>
   );
 }

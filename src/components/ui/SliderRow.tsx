@@ -61,6 +61,7 @@ export function SliderRow({
         minimumValue={min}
         maximumValue={max}
         step={step}
+        thumbSize={18}
         onValueChange={slideTo}
         minimumTrackTintColor={palette.accent}
         maximumTrackTintColor={palette.track}
