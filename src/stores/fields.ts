@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { clamp } from '@/lib/numbers';
+import { cleanTitle } from '@/lib/text';
 
 export interface Range {
   min: number;
@@ -33,3 +34,8 @@ export function listField<Entry>(entry: z.ZodType<Entry>): z.ZodType<Entry[]> {
 
 /** Milliseconds since 1970, within the dates that can be written. */
 export const timeField = z.number().min(0).max(8.64e15);
+
+/** A name on one line, in the one form that its letters have. It reads as it did before. */
+export function tidyName(name: string): string {
+  return cleanTitle(name).normalize('NFC');
+}

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { characters, cleanTitle } from '@/lib/text';
+import { characters } from '@/lib/text';
 
-import { listField, timeField } from './fields';
+import { listField, tidyName, timeField } from './fields';
 import { lookSchema } from './look';
 
 export const MOST_PRESETS = 200;
@@ -11,7 +11,7 @@ const SOMETHING_VISIBLE = /[\p{L}\p{N}\p{P}\p{S}]/u;
 
 const presetName = z
   .string()
-  .overwrite((name) => cleanTitle(name).normalize('NFC'))
+  .overwrite(tidyName)
   .regex(SOMETHING_VISIBLE, 'Give the preset a name.')
   .refine(
     (name) => characters(name).length <= LONGEST_NAME,

@@ -1,6 +1,8 @@
+import { tidyName } from './fields';
+
 /** A place where a forgiving schema did not take what it was given. */
 export interface Repair {
-  path: (string | number)[];
+  path: PropertyKey[];
   /** Undefined where the value was missing. */
   given: unknown;
 }
@@ -22,5 +24,6 @@ export function repairsOf(given: unknown, parsed: unknown, path: Repair['path'] 
     const keys = new Set([...Object.keys(parsed), ...Object.keys(given)]);
     return [...keys].flatMap((key) => repairsOf(given[key], parsed[key], [...path, key]));
   }
-  return given === parsed ? [] : [{ path, given }];
+  const tidied = typeof given === 'string' ? tidyName(given) : given;
+  return given === parsed || tidied === parsed ? [] : [{ path, given }];
 }
