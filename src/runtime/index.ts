@@ -2,6 +2,7 @@ import { followCharge } from '@/activities/battery/charge';
 import { openFeed } from '@/activities/feed';
 import type { Basics, ModuleContext } from '@/activities/module';
 import { startWeather } from '@/activities/weather/service';
+import { openCrashReports, type CrashReports } from '@/crashes';
 import type { Phone, Unsubscribe } from '@/phone';
 import { openStores } from '@/stores';
 
@@ -13,6 +14,7 @@ import { followSetup } from './setup';
 export interface Runtime extends ModuleContext {
   island: Island;
   pictures: PictureCache;
+  crashes: CrashReports;
   stop(): void;
 }
 
@@ -23,6 +25,7 @@ export async function startRuntime(phone: Phone): Promise<Runtime> {
   const [stores, facts] = await Promise.all([openStores(phone), followFacts(phone, own)]);
 
   const basics: Basics = { phone, stores, facts, own };
+  const crashes = openCrashReports(basics);
   followSetup(basics);
   const context: ModuleContext = {
     ...basics,
@@ -36,6 +39,7 @@ export async function startRuntime(phone: Phone): Promise<Runtime> {
   return {
     ...context,
     island,
+    crashes,
     pictures: createPictureCache(phone.pictures),
     stop: () => stops.splice(0).forEach((stop) => stop()),
   };

@@ -20,6 +20,9 @@ export class Inbox {
   private readonly news = new News();
   private editions = 0;
 
+  /** An app that may not show must not push the others out either. */
+  constructor(private readonly mayShow: (packageName: string) => boolean) {}
+
   receive(event: FeedEvent, now: number): void {
     if (event.type === 'removed') return this.clear(event.key);
     if (event.type !== 'snapshot') return this.take(event.posted, event.type === 'posted', now);
@@ -47,7 +50,7 @@ export class Inbox {
     if (reading.kind === 'ignore') {
       // A button must never fire another action than the one that it names.
       if (shown && !sameActions(shown, posted)) this.withdraw(shown);
-    } else if (isNews && mayAlert) {
+    } else if (isNews && mayAlert && this.mayShow(raw.packageName)) {
       const draft = shown?.draft ?? '';
       const edition = ++this.editions;
       this.notes.delete(raw.key);

@@ -2,6 +2,7 @@ import type { Activity } from '@/island/activity';
 import { watch } from '@/lib/readable';
 import { formatMinutes, MINUTE, nextBeat, SECOND } from '@/lib/time';
 import { appIconId, type PictureId } from '@/phone';
+import { showsOnIsland } from '@/stores/apps';
 
 import { inertControls } from '../controls';
 import { trackPosted } from '../feed';
@@ -57,7 +58,7 @@ export const notifications: ActivityModule<NotificationPayload> = {
   needs: 'notificationAccess',
 
   start({ phone, facts, stores, feed, own }, publish) {
-    const inbox = new Inbox();
+    const inbox = new Inbox((name) => showsOnIsland(stores.appRules.getState(), name));
     const calls = trackPosted(feed, ({ reading }) => reading.kind === 'call' || null);
     let built = new WeakMap<Note, Activity<NotificationPayload>>();
 
