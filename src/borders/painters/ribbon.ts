@@ -1,0 +1,55 @@
+import { RIM_SETTINGS, shaderSource } from './rim';
+
+/** An unbroken line, which light can travel along. */
+export const RIBBON_SETTINGS = {
+  ...RIM_SETTINGS,
+  /** How many lights there are round the rim, down both sides, across, and down. */
+  lightsRound: 0,
+  lightsSides: 0,
+  lightsAcross: 0,
+  lightsDown: 0,
+  /** Where a light is, and its fade ahead and behind, as shares of the way to the next. */
+  travel: 0,
+  head: 0.01,
+  tail: 0.3,
+  /** How much the line narrows, and how much of the ramp passes, as a light fades. */
+  taper: 0,
+  hueFading: 0,
+  /** The height of a regular wave, in haloes. */
+  wave: 0,
+  waveCount: 6,
+  wavePhase: 0,
+  /** How far an irregular stir moves the glow, the colour and the line. */
+  flicker: 0,
+  hueStir: 0,
+  wobble: 0,
+  stirCount: 1,
+  stirPhase: 0,
+};
+
+export const RIBBON_SHADER = shaderSource(
+  RIBBON_SETTINGS,
+  `
+half4 main(float2 xy) {
+  Place at = locate(xy);
+  float4 sines = sin(TURN * (at.along * float4(float3(3, 5, 8) * stirCount, waveCount) +
+    float4(stirPhase * float3(1, -2, 3) + float3(0, 0.3, 0.7), -wavePhase)));
+  float stir = dot(sines.xyz, float3(0.45, 0.33, 0.22));
+  // Waves flatten on a small shape, where they would crowd into spikes.
+  float middle = outset() + (wave * sines.w + wobble * stir) * halo * saturate(at.lap / 300);
+
+  float4 lights = float4(lightsRound, lightsSides, lightsAcross, lightsDown);
+  float blur = min(abs(at.away - middle) * dot(abs(lights.xy), float2(1.5, 3)) / at.lap, 0.2);
+  float ahead = min(head + blur, 1 - tail);
+  float behind = fract(travel - dot(lights, float4(at.along, at.sides, at.box)) + ahead) - ahead;
+  float light = smoothstep(0, 1, behind < 0 ? 1 + behind / ahead : 1 - behind / tail);
+
+  float radius = width * thickness / 2 * mix(1, light, taper);
+  float past = pastSpan(at, at.along);
+  float line = cover(length(float2(past, at.mitred - middle)) - radius);
+  float flame = 1 - flicker * (0.5 - 0.5 * stir);
+  float mist = flame * haze(at, length(float2(past, at.away - middle)) - radius, spread * flame);
+  float3 color = colorAt(at, hueStir * stir + hueFading * (1 - light));
+  return blend(color, line * saturate(width * 10), mist) * half(light * at.shown);
+}`,
+);
