@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { findControl } from '@/island/activity';
+import {
+  Avatar,
+  ControlRow,
+  GlyphWell,
+  Headline,
+  Picture,
+  PillButton,
+  SlotText,
+  TARGET_INSET,
+  Tile,
+  useTones,
+  type ActivityViews,
+  type CardProps,
+  type SlotProps,
+} from '@/island/view/parts';
+import type { PictureId } from '@/phone';
+
+import type { NotificationPayload } from './index';
+import { ReplyField } from './ReplyField';
+
+const SENDER = 48;
+const BADGE = 18;
+const BADGE_RIM = 2;
+
+function AppIcon({ id, size }: { id: PictureId | null; size: number }): ReactNode {
+  return (
+    <Picture
+      id={id}
+      size={size}
+      fallback={<GlyphWell name="chatbubble" size={size} hue="blue" solid />}
+    />
+  );
+}
+
+function SmallIcon({ activity, slot }: SlotProps<NotificationPayload>): ReactNode {
+  return <AppIcon id={activity.payload.appIcon} size={slot.size} />;
+}
+
+function Trailing({ wording, slot }: SlotProps<NotificationPayload>): ReactNode {
+  return <SlotText slot={slot}>{wording.value}</SlotText>;
+}
+
+function Sender({ payload, name }: { payload: NotificationPayload; name: string }): ReactNode {
+  const { ground } = useTones();
+  if (!payload.picture) return <AppIcon id={payload.appIcon} size={SENDER} />;
+  return (
+    <View>
+      <Avatar picture={payload.picture} name={name} size={SENDER} />
+      <View style={styles.badge}>
+        <Tile size={BADGE + BADGE_RIM * 2} color={ground}>
+          <AppIcon id={payload.appIcon} size={BADGE} />
+        </Tile>
+      </View>
+    </View>
+  );
+}
+
+function Card({ activity, wording }: CardProps<NotificationPayload>): ReactNode {
+  const reply = findControl(activity, 'reply');
+  const besideReply = reply && findControl(activity, 'open');
+  const others = activity.controls.filter((each) => each !== reply && each !== besideReply);
+  return (
+    <>
+      <Headline
+        picture={<Sender payload={activity.payload} name={wording.title} />}
+        title={wording.title}
+        detail={wording.detail}
+        detailLines={4}
+      />
+      {reply && (
+        <View style={styles.reply}>
+          <ReplyField activity={activity} send={reply} />
+          {besideReply && <PillButton activity={activity} control={besideReply} />}
+        </View>
+      )}
+      <ControlRow activity={activity} controls={others} />
+    </>
+  );
+}
+
+export const notificationViews: ActivityViews<NotificationPayload> = {
+  Leading: SmallIcon,
+  Trailing,
+  Bubble: SmallIcon,
+  Card,
+};
+
+const styles = StyleSheet.create({
+  badge: { position: 'absolute', right: -4, bottom: -4 },
+  reply: { flexDirection: 'row', gap: 8, marginVertical: -TARGET_INSET },
+});

@@ -1,0 +1,93 @@
+import { movableDeadline } from '@/lib/deadline';
+import { SECOND } from '@/lib/time';
+import type { Phone, Unsubscribe } from '@/phone';
+
+/** One frame to mount a change, one for the canvas to follow it, and one to spare. */
+const FRAMES_TO_SHOW = 3;
+/** No frame comes while the screen is off, so a wait must be able to end without one. */
+const PATIENCE_MS = 2 * SECOND;
+
+export type RequestFrame = (run: (timestamp: number) => void) => void;
+
+/** Asks the phone for frames exactly as long as something needs them. */
+export interface FrameGate {
+  /** Holds frames until a change, and the motion that it starts, are on the screen. */
+  show(motionMs?: number): Promise<void>;
+  /** Holds frames until released. */
+  hold(): Unsubscribe;
+}
+
+interface Wait {
+  motionMs: number;
+  /** Counted from the first frame, however late the phone delivers that. */
+  endsAt: number | null;
+  framesLeft: number;
+  done(): void;
+}
+
+export function createFrameGate(
+  { overlay, clock }: Pick<Phone, 'overlay' | 'clock'>,
+  requestFrame: RequestFrame,
+): FrameGate {
+  const waits = new Set<Wait>();
+  const checkAt = movableDeadline(clock, checkForStall);
+  let holds = 0;
+  let told: boolean | null = null;
+  let frameRequested = false;
+  let alive = false;
+
+  function tell(): void {
+    const needed = holds > 0 || waits.size > 0;
+    if (needed !== told) overlay.setFramesNeeded(needed);
+    told = needed;
+    if (waits.size === 0) return checkAt(null);
+    if (!frameRequested) requestFrame(onFrame);
+    frameRequested = true;
+  }
+
+  function finish(wait: Wait): void {
+    waits.delete(wait);
+    wait.done();
+  }
+
+  function onFrame(timestamp: number): void {
+    frameRequested = false;
+    alive = true;
+    for (const wait of waits) {
+      wait.endsAt ??= timestamp + wait.motionMs;
+      if (timestamp >= wait.endsAt && --wait.framesLeft === 0) finish(wait);
+    }
+    tell();
+  }
+
+  function watchForStall(): void {
+    alive = false;
+    checkAt(clock.now() + PATIENCE_MS);
+  }
+
+  function checkForStall(): void {
+    if (alive) return watchForStall();
+    waits.forEach(finish);
+    tell();
+  }
+
+  function show(motionMs = 0): Promise<void> {
+    return new Promise((done) => {
+      if (waits.size === 0) watchForStall();
+      else alive = true;
+      waits.add({ motionMs, endsAt: null, framesLeft: FRAMES_TO_SHOW, done });
+      tell();
+    });
+  }
+
+  function hold(): Unsubscribe {
+    holds++;
+    tell();
+    return () => {
+      holds--;
+      void show();
+    };
+  }
+
+  return { show, hold };
+}

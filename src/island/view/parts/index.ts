@@ -1,0 +1,18 @@
+export type { ActivityViews, CardProps, SlotProps } from '../contract';
+export type { Hue, Ink } from '../tones';
+export { useIslandInput, useTones } from '../useIsland';
+export { Avatar } from './Avatar';
+export { ControlRow } from './ControlRow';
+export { ControlTarget, TARGET, TARGET_INSET } from './ControlTarget';
+export { Glyph, type GlyphName } from './Glyph';
+export { GlyphWell } from './GlyphWell';
+export { CARD_PICTURE, Headline } from './Headline';
+export { IslandText, LARGEST_TEXT_SCALE } from './IslandText';
+export { Picture } from './Picture';
+export { PillButton, type Emphasis } from './PillButton';
+export { ProgressBar } from './ProgressBar';
+export { ProgressRing } from './ProgressRing';
+export { Pulse } from './Pulse';
+export { RedDot } from './RedDot';
+export { SlotText } from './SlotText';
+export { Tile } from './Tile';
