@@ -4,6 +4,7 @@ import type { CameraPosition, PhoneState } from './state';
 
 const HOLE = { y: 14, width: 24, height: 24 };
 const STATUS_BAR = { upright: 48, turned: 28 };
+const NAVIGATION_BAR = 24;
 
 const CUTOUTS: Record<CameraPosition, (screenWidth: number) => Rect | null> = {
   centre: (screenWidth) => ({ x: (screenWidth - HOLE.width) / 2, ...HOLE }),
@@ -29,4 +30,16 @@ export function screenOf({ size, camera, landscape, screenOn, locked }: PhoneSta
       height: cutout.width,
     },
   };
+}
+
+export interface Insets {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+export function insetsOf({ width, height, statusBarHeight, cutout }: ScreenFacts): Insets {
+  const left = cutout && width > height ? cutout.x + cutout.width : 0;
+  return { top: statusBarHeight, right: 0, bottom: NAVIGATION_BAR, left };
 }
