@@ -88,7 +88,7 @@ export function paintBorder(Skia: SkiaApi, canvas: SkCanvas, frame: BorderFrame)
     const settings = layer.values.map((value) => valueAt(value, phase, progress));
     const shader = effectOf(Skia, layer.painter).makeShader(shared.concat(layer.ramp, settings));
     paint.setShader(shader);
-    for (const strip of stripsOf(outline, layerReach(layer, thickness), halo / 2)) {
+    for (const strip of stripsOf(outline, layerReach(layer, thickness), 0.6 * halo)) {
       canvas.drawRect(strip, paint);
     }
     shader.dispose();

@@ -81,7 +81,7 @@ const bars = (inks: Ink[], settings: MarkSettings): Design =>
   design(
     'Bars bounce out from the rim',
     1.2,
-    marks(inks, { count: 80, stub: 0.9, rise: 0.45, pulsePhase: turns(), ...settings }),
+    marks(inks, { count: 80, stub: 0.9, lift: 0, rise: 0.45, pulsePhase: turns(), ...settings }),
   );
 
 const zip = (inks: Ink[]): Design =>

@@ -84,8 +84,8 @@ const weave = (strands: Ink[][], waveCount: number): Design =>
     ...strands.map((inks, strand) =>
       ribbon(inks, {
         width: 0.65,
-        offset: 0.14,
-        wave: 0.2,
+        offset: 0.08,
+        wave: 0.17,
         waveCount,
         wavePhase: turns(3, strand / strands.length),
         hueRound: 1,
@@ -107,7 +107,7 @@ export const RAINBOW: Designs = [
         [PINK, AMBER],
         [SKY, VIOLET],
       ],
-      9,
+      13,
     ),
   ],
   ['lava', 'Lava', pour(['#c2183c', RED, ORANGE, YELLOW, ORANGE], -1)],
@@ -128,7 +128,7 @@ export const RAINBOW: Designs = [
         [MAGENTA, VIOLET],
         [AMBER, PINK],
       ],
-      4,
+      6,
     ),
   ],
   ['opal', 'Opal', swirl([WHITE, '#9fe8ff', '#d4b0ff', '#ffc2d9', '#c4ffd9'])],

@@ -82,7 +82,7 @@ export const STATIC: Designs = [
     'Stitch',
     still(
       'Stitched inside the edge',
-      marks(['#e8c08a'], { count: 56, duty: 0.6, width: 0.55, offset: -0.25 }),
+      marks(['#e8c08a'], { count: 56, duty: 0.6, width: 0.55, offset: -0.15 }),
     ),
   ],
 ];

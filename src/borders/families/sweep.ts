@@ -143,7 +143,7 @@ const fuse = design(
   }),
   spark(AMBER, {
     centre: byProgress(0, 1),
-    spread: through([0.9, 0.55, 0.8, 0.5, 0.9]),
+    spread: through([0.9, 0.55, 0.7, 0.5, 0.9]),
     glow: 1.3,
   }),
 );
@@ -173,8 +173,8 @@ export const SWEEP: Designs = [
   ['pendulum', 'Pendulum', pendulum],
   ['cascade', 'Cascade', part([ICE, TEAL], 1)],
   ['lift-off', 'Lift-off', part([YELLOW, RED], -1)],
-  ['radar', 'Radar', comets([LIME, GREEN], 1, 0.92)],
-  ['pinwheel', 'Pinwheel', comets([AMBER, PINK], 5, 0.8)],
+  ['radar', 'Radar', comets([LIME, GREEN], 1, 0.88)],
+  ['pinwheel', 'Pinwheel', comets([AMBER, PINK], 5, 0.7)],
   ['blade', 'Blade', glint(['#5d6b85', '#aebbd1'])],
   ['searchlight', 'Searchlight', scan([OWN, OWN])],
 ];

@@ -3,6 +3,8 @@ import { RIM_SETTINGS, shaderSource } from './rim';
 /** Dashes, dots and bars. */
 export const MARK_SETTINGS = {
   ...RIM_SETTINGS,
+  /** Just inside, so that the gaps do not notch the island's edge. */
+  lift: -0.5,
   /** On the default pill. A multiple of 4, since the smallest shapes have a quarter as many. */
   count: 32,
   /** A mark's length: a share of the way to the next, plus some thicknesses. */
@@ -54,11 +56,13 @@ half4 main(float2 xy) {
 
   float whole = duty * pitch + stub * thickness;
   float age = isNew ? growth : 1;
-  float size = age * min(0.86 * pitch / whole, 1) * mix(1, pulse, shrink);
+  float size = min(0.86 * pitch / whole, 1) * mix(1, pulse, shrink);
   float height = rise * halo * pulse * age;
-  float2 extent = float2(whole * size, width * thickness * size + height) / 2;
+  // A new dash starts as a dot.
+  float girth = clamp(whole * age, width * thickness * age, width * thickness);
+  float2 extent = float2(whole * age * size, girth * size + height) / 2;
   float corner = rounded * min(extent.x, extent.y);
-  float2 q = abs(float2(ahead, at.mitred - outset() - height / 2)) - extent + corner;
+  float2 q = float2(abs(ahead) + at.turned, abs(at.mitred - outset() - height / 2)) - extent + corner;
   float outside = length(max(q, 0)) + min(max(q.x, q.y), 0) - corner;
   float2 toCuts = abs(ahead - float2(0.04, 0.62) * extent.x);
   outside = mix(outside, max(outside, 0.15 * extent.x - min(toCuts.x, toCuts.y)), cuts);
@@ -67,7 +71,7 @@ half4 main(float2 xy) {
   float room = smoothstep(0, 1, 1 - abs(ahead) / max(pitch * age / 2, 0.01));
   float mist = room * haze(at, outside + at.away - at.mitred, spread);
   float inSpan = saturate(1 - pastSpan(at, at.along - ahead / at.lap) / 2);
-  float strength = mix(1, pulse * pulse, dim) * saturate(size * 4) * inSpan * at.shown;
+  float strength = mix(1, pulse * pulse, dim) * saturate(age * 4) * inSpan * at.shown;
   return blend(colorAt(at, hueScatter * fract(luck * 7)), cover(outside), mist) * half(strength);
 }`,
 );

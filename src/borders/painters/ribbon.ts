@@ -8,10 +8,11 @@ export const RIBBON_SETTINGS = {
   lightsSides: 0,
   lightsAcross: 0,
   lightsDown: 0,
-  /** Where a light is, and its fade ahead and behind, as shares of the way to the next. */
+  /** Where a light is, and its fade behind and ahead, as shares of the way to the next. */
   travel: 0,
-  head: 0.01,
   tail: 0.3,
+  /** With none, a light that follows the rim has a round nose. */
+  head: 0,
   /** How much the line narrows, and how much of the ramp passes, as a light fades. */
   taper: 0,
   hueFading: 0,
@@ -39,13 +40,13 @@ half4 main(float2 xy) {
   float middle = outset() + (wave * sines.w + wobble * stir) * halo * saturate(at.lap / 300);
 
   float4 lights = float4(lightsRound, lightsSides, lightsAcross, lightsDown);
-  float blur = min(abs(at.away - middle) * dot(abs(lights.xy), float2(1.5, 3)) / at.lap, 0.2);
-  float ahead = min(head + blur, 1 - tail);
+  float apart = at.lap / max(abs(lightsRound + 2 * lightsSides), 1);
+  float ahead = head > 0 ? head : min(2 * halo / apart, 1 - tail);
   float behind = fract(travel - dot(lights, float4(at.along, at.sides, at.box)) + ahead) - ahead;
   float light = smoothstep(0, 1, behind < 0 ? 1 + behind / ahead : 1 - behind / tail);
 
   float radius = width * thickness / 2 * mix(1, light, taper);
-  float past = pastSpan(at, at.along);
+  float past = max(pastSpan(at, at.along), head > 0 ? 0 : -behind * apart);
   float line = cover(length(float2(past, at.mitred - middle)) - radius);
   float flame = 1 - flicker * (0.5 - 0.5 * stir);
   float mist = flame * haze(at, length(float2(past, at.away - middle)) - radius, spread * flame);

@@ -52,7 +52,8 @@ struct Place {
   float sides;  // 0 to 1, down either side
   float2 box;   // 0 to 1, across and down
   float lap;    // dp round the whole rim
-  float shown;
+  float turned; // dp round the outside of a square corner, where "along" stands still
+  float shown;  // fades the top edge as it joins, and the shoulders into the screen's edge
 };
 
 Place locate(float2 xy) {
@@ -88,7 +89,8 @@ Place locate(float2 xy) {
     sides,
     saturate((xy - frame.xy) / max(frame.zw, 1)),
     2 * halfLap,
-    onSide || hollow ? 1 : edge);
+    min(bend.x, bend.y) * saturate(1 - radius / 4),
+    hollow ? smoothstep(0.1, 0.7, (bend.x + p.y) / radius) : onSide ? 1 : edge);
 }
 
 float outset() {
