@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { borderStyle } from '@/borders/catalogue';
 import type { StoredData } from '@/stores';
 import { appRulesSchema, hiddenAppsSchema } from '@/stores/apps';
+import type { Look } from '@/stores/look';
 import { modulesSchema } from '@/stores/modules';
 import { activePreset } from '@/stores/presetChanges';
 import { presetListSchema } from '@/stores/presets';
@@ -32,20 +34,23 @@ export const backupSchema = z.object({
 
 export type Backup = z.infer<typeof backupSchema>;
 
+function asDrawn<Holder extends Look>(look: Holder): Holder {
+  return { ...look, borderStyleId: borderStyle(look.borderStyleId).id };
+}
+
+/** An id that names nothing is left behind, so that every backup can be read again. */
 export function backupOf(data: StoredData, now: number): Backup {
-  const { settings, presets } = data;
+  const { presets } = data.presets;
+  const activePresetId = activePreset({ ...data.settings, presets })?.id ?? null;
   return backupSchema.parse({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     createdAt: new Date(now).toISOString(),
-    settings: {
-      ...settings,
-      activePresetId: activePreset({ ...settings, ...presets })?.id ?? null,
-    },
+    settings: { ...asDrawn(data.settings), activePresetId },
     modules: data.modules,
     theme: data.theme,
     weather: data.weatherSettings,
-    presets: presets.presets,
+    presets: presets.map((one) => ({ ...one, settingsSnapshot: asDrawn(one.settingsSnapshot) })),
     appRules: data.appRules.rules,
     hiddenApps: data.hiddenApps.packages,
   } satisfies Backup);

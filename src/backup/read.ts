@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { borderStyle } from '@/borders/catalogue';
 import { cleanTitle, cut } from '@/lib/text';
-import { activePreset } from '@/stores/presetChanges';
+import type { Look } from '@/stores/look';
 import { repairsOf, type Repair } from '@/stores/repairs';
 
 import { BACKUP_FORMAT, BACKUP_VERSION, BackupRefusal, backupSchema, type Backup } from './format';
@@ -35,16 +36,23 @@ function parseJson(text: string): unknown {
 
 /** Values that have the right form, but point to nothing or to two things. */
 function brokenLinks({ settings, presets }: Backup): Repair[] {
-  const links: Repair[] = [];
-  if (settings.activePresetId !== null && !activePreset({ ...settings, presets })) {
-    links.push({ path: ['settings', 'activePresetId'], given: settings.activePresetId });
+  const broken: Repair[] = [];
+  function check(path: Repair['path'], given: unknown, holds: boolean): void {
+    if (!holds) broken.push({ path, given });
   }
-  const ids = new Set<string>();
-  presets.forEach(({ id }, index) => {
-    if (ids.has(id)) links.push({ path: ['presets', index, 'id'], given: id });
+  function checkBorder(path: Repair['path'], { borderStyleId: id }: Look): void {
+    check([...path, 'borderStyleId'], id, borderStyle(id).id === id);
+  }
+
+  const ids = new Set<string | null>([null]);
+  presets.forEach(({ id, settingsSnapshot }, index) => {
+    check(['presets', index, 'id'], id, !ids.has(id));
+    checkBorder(['presets', index, 'settingsSnapshot'], settingsSnapshot);
     ids.add(id);
   });
-  return links;
+  check(['settings', 'activePresetId'], settings.activePresetId, ids.has(settings.activePresetId));
+  checkBorder(['settings'], settings);
+  return broken;
 }
 
 /** The backup in a file's text, whole, or a `BackupRefusal` that names the cause. */

@@ -1,0 +1,1 @@
+export { HiddenAppsScreen as default } from '@/components/apps/HiddenAppsScreen';
