@@ -61,7 +61,7 @@ function shown(
     wording: (now) => ({ source: app, ...wordsOf(reading, now) }),
     nextTickAt: (now) => nextTickOf(reading, now),
     progress(now) {
-      const left = reading.kind === 'timer' ? timeLeft(reading, now) : null;
+      const left = reading.kind === 'timer' && !ringing ? timeLeft(reading, now) : null;
       return left === null || fullMs === 0 ? null : Math.min(left / fullMs, 1);
     },
   };

@@ -11,8 +11,16 @@ const TITLES: Record<ChargeNews, string> = {
   low: 'Low battery',
 };
 
+export const SHORT_TITLES: Record<ChargeNews, string> = {
+  charging: 'Charging',
+  held: 'Paused',
+  full: 'Charged',
+  unplugged: 'Battery',
+  low: 'Low',
+};
+
 const DETAILS: Record<Exclude<ChargeNews, 'charging'>, string> = {
-  held: 'Plugged in, holding this level',
+  held: 'Holding this level',
   full: 'Ready to unplug',
   unplugged: 'On battery',
   low: 'Plug in soon',

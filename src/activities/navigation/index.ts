@@ -24,7 +24,7 @@ function shown(
     wording: () => ({
       source: app,
       status: trip,
-      title: instruction || (distanceText ? '' : 'Navigating'),
+      title: instruction,
       value: distanceText,
     }),
     progress: () => (percent === null ? null : percent / 100),

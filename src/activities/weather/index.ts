@@ -21,7 +21,7 @@ function reported(report: WeatherReport): Activity<WeatherPayload> {
       source: 'Weather',
       status: `${report.stale ? 'as of' : 'Updated'} ${report.time}`,
       title: report.words,
-      detail: 'Data from MET Norway',
+      detail: 'MET Norway',
       value: report.temperature,
     }),
   };
