@@ -38,7 +38,7 @@ const smoulder = (inks: Ink[], stirCount: number, seconds: number): Design =>
       hueAcross: 0.5,
       hueStir: 0.15,
       glow: 1.1,
-      spread: 1.15,
+      spread: 1.1,
       flicker: 0.7,
       stirCount,
       stirPhase: turns(),
