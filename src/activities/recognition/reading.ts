@@ -76,6 +76,7 @@ export interface StopwatchReading extends WithActions {
 
 export interface RecordingReading extends WithActions {
   kind: 'recording';
+  paused: boolean;
   startedAt: number | null;
 }
 

@@ -1,0 +1,83 @@
+import { SECOND } from '@/lib/time';
+
+import type { Shape } from '../shape';
+import { says, type Meaning } from '../words';
+import type { ClockButtons } from './buttons';
+import { writtenTime } from './face';
+
+export type Instrument = 'alarm' | 'timer' | 'stopwatch';
+
+/** Clock apps round a timer's end up, and post a moment early or late. */
+export const SLACK_MS = 2 * SECOND;
+
+const POPS_UP = 4;
+const CLOCK_PACKAGE = /clock|alarm|timer|stopwatch|pomodoro/i;
+const INSTRUMENT_NAME = /\b(alarm|timer|countdown|pomodoro|stop ?watch)(?=s?\b)/g;
+const RINGING_CHANNEL = /\b(firing|fired|ring|ringing|expired|finished|alert)\b/;
+const NOT_DUE_CHANNEL = /\b(upcoming|next|early|pre|missed|snooz\w+|reminders?|bedtime)\b/;
+
+/** The last instrument in a name, as in "simple alarm timer"; none for "alarms and timers". */
+function instrumentNamed(name: string): Instrument | null {
+  const last = name.match(INSTRUMENT_NAME)?.at(-1);
+  if (!last || / and /.test(name)) return null;
+  if (last === 'alarm') return last;
+  return last.startsWith('stop') ? 'stopwatch' : 'timer';
+}
+
+function mentions({ lines }: Shape, meaning: Meaning): boolean {
+  return lines.some((line) => says(line, meaning));
+}
+
+export function isFromClock({ category, channel, packageName }: Shape, apps: string[]): boolean {
+  return (
+    category === 'alarm' ||
+    category === 'stopwatch' ||
+    channel.search(INSTRUMENT_NAME) >= 0 ||
+    apps.includes(packageName) ||
+    CLOCK_PACKAGE.test(packageName)
+  );
+}
+
+export function isRinging(shape: Shape, { snooze, dismiss, pause, resume }: ClockButtons): boolean {
+  const { category, channel, ongoing, ticker, postedAt, importance } = shape;
+  const countsOn = ticker?.countDown && ticker.zeroAt > postedAt + SLACK_MS;
+  if (countsOn) return false;
+  if (shape.urgent) return true;
+  if (NOT_DUE_CHANNEL.test(channel)) return false;
+  if (RINGING_CHANNEL.test(channel) && (ongoing || (category === 'alarm' && dismiss))) return true;
+  if (!dismiss || resume || (pause && pause !== dismiss)) return false;
+  if (snooze) return ongoing && !mentions(shape, 'notDue');
+  if (!ongoing) return false;
+  if (mentions(shape, 'timesUp') || (writtenTime(shape) ?? 0) < 0) return true;
+  if (ticker) return ticker.countDown && ticker.running && ticker.zeroAt <= postedAt;
+  const isAlarm = category === 'alarm' && (instrumentNamed(channel) ?? 'alarm') === 'alarm';
+  return isAlarm && importance >= POPS_UP && !mentions(shape, 'notDue');
+}
+
+export function whatRings(shape: Shape, { snooze, addTime, dismiss }: ClockButtons): Instrument {
+  const named = instrumentNamed(shape.channel) ?? instrumentNamed(shape.group);
+  if (shape.ticker?.countDown || named === 'timer') return 'timer';
+  // The owner may call an alarm anything, so its buttons speak before its title.
+  if (snooze) return 'alarm';
+  if (addTime) return mentions(shape, 'alarm') && named === 'alarm' ? 'alarm' : 'timer';
+  const worded = mentions(shape, 'timer') || mentions(shape, 'timesUp');
+  return worded || says(dismiss?.label ?? '', 'timer') ? 'timer' : 'alarm';
+}
+
+/** Whether a clock's notification that does not ring is of a timer or a stopwatch. */
+export function whatCounts(shape: Shape, buttons: ClockButtons): Instrument | null {
+  const { ticker, category, when, postedAt } = shape;
+  const named = instrumentNamed(shape.channel);
+  const controlled = Boolean(buttons.pause ?? buttons.resume ?? buttons.addTime);
+  const awaitsAlarm =
+    NOT_DUE_CHANNEL.test(shape.channel) ||
+    (named === null ? mentions(shape, 'alarm') : named === 'alarm');
+  if (awaitsAlarm && !controlled && !mentions(shape, 'timer')) return null;
+
+  if (ticker) return ticker.countDown ? 'timer' : 'stopwatch';
+  if (named === 'timer' || named === 'stopwatch') return named;
+  if (mentions(shape, 'stopwatch')) return 'stopwatch';
+  if (mentions(shape, 'timer') || buttons.addTime || when > postedAt + SLACK_MS) return 'timer';
+  if (category === 'stopwatch') return 'stopwatch';
+  return controlled ? 'timer' : null;
+}

@@ -1,0 +1,49 @@
+import { othersOf } from './buttons';
+import { clockButtons } from './clock/buttons';
+import { isPaused, startOf } from './clock/face';
+import { nameOf } from './fields';
+import type { RecordingReading } from './reading';
+import type { Shape } from './shape';
+import { says } from './words';
+
+/** Phone makers' recorders, which keep a notification only while they work. */
+const BUILT_IN_RECORDERS = [
+  'com.samsung.android.app.smartcapture',
+  'com.miui.screenrecorder',
+  'com.oplus.screenrecorder',
+  'com.coloros.screenrecorder',
+];
+const SYSTEM_UI = 'com.android.systemui';
+
+const SCREEN_RECORDER_NAME = /screen ?(rec|cam)/;
+const RECORDER_NAME = /record|captur/;
+const OTHER_USE_OF_SCREEN = /\b(screen ?shots?|cast|casting|mirror\w*|shar(e|ing)|stream\w*)\b/;
+
+function isOfScreen({ channel, packageName, lines }: Shape): boolean {
+  const names = `${nameOf(packageName)} ${channel}`;
+  const ofScreen = lines.filter((line) => says(line, 'screen'));
+  if (ofScreen.length > 0) {
+    return RECORDER_NAME.test(names) || ofScreen.some((line) => says(line, 'recording'));
+  }
+  return SCREEN_RECORDER_NAME.test(names) && !lines.some((line) => says(line, 'sound'));
+}
+
+export function readRecording(shape: Shape): RecordingReading | null {
+  const { packageName, channel, ongoing, bar, endlessBar, ticker } = shape;
+  // A recorder that shows a bar is saving or sending a file.
+  if (!ongoing || bar || endlessBar || OTHER_USE_OF_SCREEN.test(channel)) return null;
+  const builtIn =
+    BUILT_IN_RECORDERS.includes(packageName) ||
+    (packageName === SYSTEM_UI && SCREEN_RECORDER_NAME.test(channel));
+  if (!builtIn && !isOfScreen(shape)) return null;
+
+  // Other recorders also keep a notification while they wait to be started.
+  const buttons = clockButtons(shape);
+  if (!(builtIn || ticker || buttons.dismiss || buttons.pause)) return null;
+  return {
+    kind: 'recording',
+    paused: isPaused(shape, buttons),
+    startedAt: startOf(shape),
+    others: othersOf(shape),
+  };
+}

@@ -1,0 +1,17 @@
+import type { Vocabulary } from './vocabulary';
+
+export const da: Partial<Vocabulary> = {
+  snooze: 'udsæt, slumre',
+  dismiss: 'slå fra, afvis, afslut',
+  pause: 'sæt på pause',
+  resume: 'genoptag, fortsæt',
+  timesUp: 'tiden er gået, udløbet',
+  stopwatch: 'stopur',
+  answer: 'svar, besvar',
+  decline: 'afvis',
+  hangUp: 'læg på',
+  call: '*opkald',
+  screen: 'skærm*',
+  recording: 'optager',
+  units: 'fod',
+};

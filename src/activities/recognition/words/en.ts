@@ -1,0 +1,35 @@
+import type { Vocabulary } from './vocabulary';
+
+export const en: Vocabulary = {
+  snooze: 'snooze, remind me later, =later',
+  dismiss:
+    "dismiss, stop, turn off, switch off, cancel, close, =off, =end, =finish, =done, =ok, =exit, i'm up",
+  pause: 'pause',
+  resume: 'resume, start, continue, play, unpause',
+  paused: 'paused',
+  timesUp:
+    "time's up, time is up, times up, expired, finished, completed, complete, ended, is over",
+  timer: 'timer, timers, countdown',
+  stopwatch: 'stopwatch, stop watch',
+  alarm: 'alarm, alarms',
+  notDue: 'upcoming, next, missed, snoozed, snoozing, scheduled, set for',
+  until: 'until, ends at, at, am, pm',
+  duration: 'min, mins, minute*, h, hr, hrs, hour*, sec, secs, second*',
+  answer: 'answer, accept, pick up, join',
+  decline: 'decline, reject, refuse, deny',
+  hangUp: 'hang up, hangup, =leave, =disconnect',
+  call: 'call, calling, voice chat, video chat, live stream',
+  incoming: 'incoming, is calling',
+  callStatus:
+    'ongoing, outgoing, active, current, in progress, on hold, dialing, dialling, ringing, connecting, reconnecting',
+  callMedium: 'voice, video, audio, group',
+  callOver: 'missed, ended',
+  filler: 'the, a, in, on',
+  screen: 'screen, screencast',
+  recording: 'record*',
+  sound: 'audio, sound, voice, microphone',
+  units:
+    'm, km, ft, mi, yd, yds, nmi, meter, meters, metre, metres, kilometer, kilometers, kilometre, kilometres, foot, feet, mile, miles, yard, yards',
+  leadIn: 'in, after',
+  navigation: 'navigation, navigating',
+};

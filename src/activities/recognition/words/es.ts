@@ -1,0 +1,32 @@
+import type { Vocabulary } from './vocabulary';
+
+export const es: Vocabulary = {
+  snooze: 'posponer, aplazar, repetir, postergar',
+  dismiss:
+    'descartar, detener, parar, cancelar, apagar, desactivar, cerrar, ignorar, finalizar, terminar',
+  pause: 'pausa, pausar',
+  resume: 'reanudar, iniciar, continuar, empezar',
+  paused: 'pausado, pausados, en pausa',
+  timesUp: 'agotado, terminado, finalizado, completado, caducado*, se acabó',
+  timer: 'temporizador*, cuenta atrás',
+  stopwatch: 'cronómetro',
+  alarm: 'alarma, despertador',
+  notDue: 'próxima, siguiente, perdida, perdido, pospuesta',
+  until: 'hasta, a las',
+  duration: 'minuto*, hora, horas',
+  answer: 'responder, contestar, aceptar, descolgar, unirse',
+  decline: 'rechazar, declinar',
+  hangUp: 'colgar, =cortar, =salir',
+  call: '*llamada, llamando',
+  incoming: 'entrante',
+  callStatus: 'en curso, en espera, saliente, activa, conectando, marcando',
+  callMedium: 'voz, grupal',
+  callOver: 'perdida, finalizada',
+  filler: 'de, la',
+  screen: 'pantalla',
+  recording: 'graba*',
+  sound: 'sonido, voz',
+  units: 'metro, metros, kilómetros, pie, pies, milla, millas, yardas',
+  leadIn: 'en, a, dentro de',
+  navigation: 'navegación, navegando',
+};

@@ -1,0 +1,19 @@
+import type { Vocabulary } from './vocabulary';
+
+export const fa: Partial<Vocabulary> = {
+  snooze: 'تعویق, چرت',
+  dismiss: 'رد کردن, توقف, ایست',
+  pause: 'مکث, درنگ',
+  resume: 'ازسرگیری, از سرگیری, ادامه, شروع',
+  timesUp: 'وقت تمام',
+  timer: 'تایمر*',
+  stopwatch: 'کرونومتر',
+  duration: 'دقیقه',
+  answer: 'پاسخ, پذیرفتن',
+  decline: 'نپذیرفتن, رد کردن, رد تماس',
+  hangUp: 'قطع تماس',
+  call: 'تماس',
+  screen: 'صفحه',
+  recording: 'ضبط',
+  units: 'متر, کیلومتر',
+};

@@ -1,0 +1,18 @@
+import type { Vocabulary } from './vocabulary';
+
+export const fi: Partial<Vocabulary> = {
+  snooze: 'torkku, torkuta',
+  dismiss: 'ohita, hylkää, pysäytä, lopeta',
+  pause: 'keskeytä',
+  resume: 'jatka, käynnistä',
+  paused: 'keskeytetty',
+  timesUp: 'aika loppui, umpeutu*',
+  timer: 'ajastin*',
+  stopwatch: 'sekuntikello',
+  answer: 'vastaa, hyväksy',
+  decline: 'hylkää',
+  hangUp: 'katkaise',
+  call: '*puhelu',
+  screen: 'näytön',
+  recording: 'tallenn*',
+};

@@ -1,0 +1,32 @@
+import type { Vocabulary } from './vocabulary';
+
+export const fr: Vocabulary = {
+  snooze: 'répéter, répétition, reporter, rappel, rappeler, différer, plus tard',
+  dismiss:
+    'quitter, arrêter, arrêt, rejeter, ignorer, désactiver, fermer, annuler, éteindre, terminer',
+  pause: 'pause, interrompre, suspendre',
+  resume: 'reprendre, démarrer, continuer',
+  paused: 'interrompu*, en pause',
+  timesUp: 'écoulé, terminé, expiré*',
+  timer: 'minuteur*, minuterie*, compte à rebours',
+  stopwatch: 'chronomètre',
+  alarm: 'alarme, réveil',
+  notDue: 'imminente, prochain*, à venir, manqué*, reportée',
+  until: "jusqu'à",
+  duration: 'heure*',
+  answer: 'répondre, accepter, décrocher, rejoindre',
+  decline: 'refuser, rejeter, décliner',
+  hangUp: 'raccrocher',
+  call: 'appel',
+  incoming: 'entrant',
+  callStatus: 'en cours, en attente, sortant, connexion, numérotation',
+  callMedium: 'vocal, groupe',
+  callOver: 'manqué, terminé',
+  filler: 'l, de, à, un',
+  screen: 'écran',
+  recording: 'enregistr*',
+  sound: 'son, vocal',
+  units: 'mètres, kilomètres, pi, pied, pieds',
+  leadIn: 'dans, à',
+  navigation: 'navigation en cours',
+};

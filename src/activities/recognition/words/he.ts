@@ -1,0 +1,19 @@
+import type { Vocabulary } from './vocabulary';
+
+export const he: Partial<Vocabulary> = {
+  snooze: 'נודניק',
+  dismiss: 'עצור, עצירה, התעלמות, ביטול, סגירה, הפסק',
+  pause: 'השהה, השהיה',
+  resume: 'המשך, התחל',
+  timesUp: 'נגמר הזמן, הזמן עבר',
+  timer: '*טיימר*',
+  stopwatch: 'שעון עצר',
+  duration: 'דקה, דקות, דק',
+  answer: 'ענה, מענה, קבל',
+  decline: 'דחה, דחייה',
+  hangUp: 'נתק, ניתוק',
+  call: 'שיחה, שיחת',
+  screen: '*מסך',
+  recording: 'מוקלט, הקלט*',
+  units: 'מ׳, מ\', ק״מ, ק"מ, מטר, רגל, מייל',
+};

@@ -1,0 +1,32 @@
+import type { Vocabulary } from './vocabulary';
+
+export const id: Vocabulary = {
+  snooze: 'tunda, jeda sebentar, tidur sebentar',
+  dismiss:
+    'tutup, hentikan, menghentikan, berhenti, matikan, abaikan, keluar, batal, batalkan, akhiri',
+  pause: 'jeda',
+  resume: 'lanjutkan, lanjut, mulai',
+  paused: 'dijeda',
+  timesUp: 'habis, berakhir, selesai',
+  timer: 'timer, pewaktu',
+  stopwatch: 'jam sukat, pengukur waktu',
+  alarm: 'alarm',
+  notDue: 'mendatang, berikutnya, terlewat, menunda, ditunda',
+  until: 'hingga, sampai',
+  duration: 'mnt, menit, jam',
+  answer: 'jawab, terima, angkat, gabung',
+  decline: 'tolak',
+  hangUp: 'tutup telepon',
+  call: 'panggilan, memanggil',
+  incoming: 'masuk',
+  callStatus: 'berlangsung, ditangguhkan, menghubungkan',
+  callMedium: 'suara, grup',
+  callOver: 'tak terjawab, diakhiri',
+  filler: 'yang, sedang',
+  screen: 'layar',
+  recording: '*rekam*',
+  sound: 'suara',
+  units: 'kaki, mil',
+  leadIn: 'dalam, lagi, setelah',
+  navigation: 'navigasi',
+};

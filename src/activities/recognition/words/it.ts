@@ -1,0 +1,32 @@
+import type { Vocabulary } from './vocabulary';
+
+export const it: Vocabulary = {
+  snooze: 'posticipa, posponi, rimanda, rinvia, ritarda',
+  dismiss:
+    'spegni, interrompi, ferma, ignora, rimuovi, chiudi, annulla, disattiva, termina, arresta',
+  pause: 'pausa, sospendi',
+  resume: 'riprendi, avvia, inizia, continua',
+  paused: 'in pausa',
+  timesUp: 'scaduto, scaduti, completato, terminato',
+  timer: 'timer, contaminuti, conto alla rovescia',
+  stopwatch: 'cronometro',
+  alarm: 'sveglia, allarme',
+  notDue: 'prossima, imminente, ignorata, persa, perso, posticipata',
+  until: 'fino, alle',
+  duration: 'minuti, ora, ore',
+  answer: 'rispondi, accetta, partecipa',
+  decline: 'rifiuta',
+  hangUp: 'riaggancia, riattacca, =abbandona',
+  call: '*chiamata',
+  incoming: 'in arrivo, in entrata',
+  callStatus: 'in corso, in attesa, in uscita, connessione',
+  callMedium: 'vocale, gruppo',
+  callOver: 'persa, terminata',
+  filler: 'di, la',
+  screen: 'schermo',
+  recording: 'registra*',
+  sound: 'suono, vocale',
+  units: 'metri, chilometri, piede, piedi, miglio, miglia, yarda, iarde',
+  leadIn: 'tra, fra',
+  navigation: 'navigazione',
+};

@@ -1,0 +1,20 @@
+import type { Vocabulary } from './vocabulary';
+
+export const pl: Partial<Vocabulary> = {
+  snooze: 'drzemka, odłóż',
+  dismiss: 'wyłącz, zatrzymaj, odrzuć, zakończ, anuluj',
+  pause: 'wstrzymaj, pauza',
+  resume: 'wznów',
+  paused: 'wstrzyman*',
+  timesUp: 'czas minął, upłynął',
+  timer: 'minutnik*',
+  stopwatch: 'stoper',
+  duration: 'minut*, godz',
+  answer: 'odbierz, zaakceptuj, akceptuj',
+  decline: 'odrzuć',
+  hangUp: 'rozłącz',
+  call: 'połączenie, rozmowa',
+  recording: 'nagrywanie',
+  units: 'stopy, stóp',
+  leadIn: 'za',
+};

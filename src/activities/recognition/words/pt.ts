@@ -1,0 +1,32 @@
+import type { Vocabulary } from './vocabulary';
+
+export const pt: Vocabulary = {
+  snooze: 'soneca, adiar, suspender',
+  dismiss:
+    'encerrar, parar, dispensar, desativar, ignorar, desligar, descartar, fechar, cancelar, terminar',
+  pause: 'pausa, pausar, interromper',
+  resume: 'retomar, iniciar, começar, continuar',
+  paused: 'pausado*, em pausa, interrompido*',
+  timesUp: 'esgotado, expirou, expirado*, expiraram, terminou, finalizado, concluído',
+  timer: 'timer, temporizador*',
+  stopwatch: 'cronômetro',
+  alarm: 'alarme',
+  notDue: 'próximo, perdido, adiado, soneca até',
+  until: 'até',
+  duration: 'minuto*',
+  answer: 'atender, aceitar, participar',
+  decline: 'recusar, rejeitar, declinar',
+  hangUp: 'desligar, =sair',
+  call: '*chamada, ligação, chamando, ligando',
+  incoming: 'recebida, recebendo, a receber',
+  callStatus: 'em andamento, em curso, em espera, discando, a marcar',
+  callMedium: 'voz, grupo',
+  callOver: 'perdida, não atendida, terminada, encerrada',
+  filler: 'do, de, a',
+  screen: 'tela, ecrã',
+  recording: 'grava*',
+  sound: 'som, voz',
+  units: 'quilômetros, quilómetros, pé, pés, milha, milhas, jardas',
+  leadIn: 'em, a, daqui a',
+  navigation: 'navegação, a navegar',
+};

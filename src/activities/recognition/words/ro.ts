@@ -1,0 +1,17 @@
+import type { Vocabulary } from './vocabulary';
+
+export const ro: Partial<Vocabulary> = {
+  snooze: 'amână*',
+  dismiss: 'închideți, opriți, oprește, respinge, încheiați',
+  pause: 'întrerupeți',
+  resume: 'reluați, porniți',
+  timesUp: 'expirat',
+  timer: 'temporizato*',
+  stopwatch: 'cronometru',
+  answer: 'răspunde*, accepta*',
+  decline: 'respinge*',
+  call: 'apel, apelul',
+  screen: 'ecranul*',
+  recording: 'înregistr*',
+  units: 'picioare',
+};

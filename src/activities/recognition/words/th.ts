@@ -1,0 +1,19 @@
+import type { Vocabulary } from './vocabulary';
+
+export const th: Partial<Vocabulary> = {
+  snooze: 'ปิดเสียงเตือนชั่วคราว, เลื่อน',
+  dismiss: 'ปิด, หยุด',
+  pause: 'หยุดชั่วคราว',
+  resume: 'ดำเนินการต่อ, เริ่มต้น',
+  timesUp: 'หมดเวลา',
+  timer: 'ตัวจับเวลา',
+  stopwatch: 'นาฬิกาจับเวลา',
+  duration: 'นาที',
+  answer: 'รับสาย, ยอมรับ',
+  decline: 'ปฏิเสธ',
+  hangUp: 'วางสาย',
+  call: 'สายเรียกเข้า, โทร',
+  screen: 'หน้าจอ',
+  recording: 'บันทึก',
+  units: 'ม., กม., เมตร, กิโลเมตร',
+};

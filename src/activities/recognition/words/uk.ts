@@ -1,0 +1,16 @@
+import type { Vocabulary } from './vocabulary';
+
+export const uk: Partial<Vocabulary> = {
+  snooze: 'відкласти',
+  dismiss: 'вимкнути, зупинити, відхилити, завершити, скасувати',
+  pause: 'призупинити',
+  resume: 'відновити, продовжити, почати',
+  paused: 'призупинено',
+  timesUp: 'час вийшов, час сплив',
+  stopwatch: 'секундомір',
+  duration: 'хв, год',
+  answer: 'відповісти, прийняти',
+  decline: 'відхилити',
+  call: '*виклик, *дзвінок',
+  screen: 'екран*',
+};

@@ -1,0 +1,45 @@
+/**
+ * One language's words for each meaning, separated by commas. Case, accents and punctuation do not
+ * count. An entry matches whole words, except where `*` stands for the rest of a word and in
+ * scripts written without spaces. One that begins with `=` matches only a whole label.
+ */
+export interface Vocabulary {
+  snooze: string;
+  /** Buttons that stop, close or cancel whatever they are on. */
+  dismiss: string;
+  pause: string;
+  resume: string;
+  paused: string;
+  timesUp: string;
+  timer: string;
+  stopwatch: string;
+  alarm: string;
+  /** Said of an alarm that is upcoming, snoozed or missed. */
+  notDue: string;
+  /** Marks a time as a time of day. */
+  until: string;
+  /** Units of time. */
+  duration: string;
+  answer: string;
+  decline: string;
+  hangUp: string;
+  call: string;
+  incoming: string;
+  /** Said of a call that is being made, held or spoken on. */
+  callStatus: string;
+  callMedium: string;
+  callOver: string;
+  /** Articles and particles, as in "End the call". */
+  filler: string;
+  screen: string;
+  recording: string;
+  sound: string;
+  /** Units of distance, spelt exactly and in full. */
+  units: string;
+  /** What stands beside the distance to a turn, as in "In 300 m". Spelt exactly and in full. */
+  leadIn: string;
+  /** Titles that say only that the app is navigating. */
+  navigation: string;
+}
+
+export type Meaning = keyof Vocabulary;
