@@ -79,7 +79,7 @@ const swell = (inks: Ink[]): Design =>
 
 const bars = (inks: Ink[], settings: MarkSettings): Design =>
   design(
-    'Bars bounce out from the rim',
+    'Bars bounce outwards',
     1.2,
     marks(inks, { count: 80, stub: 0.9, lift: 0, rise: 0.45, pulsePhase: turns(), ...settings }),
   );

@@ -85,7 +85,7 @@ const weave = (strands: Ink[][], waveCount: number): Design =>
       ribbon(inks, {
         width: 0.65,
         offset: 0.08,
-        wave: 0.17,
+        wave: 0.15,
         waveCount,
         wavePhase: turns(3, strand / strands.length),
         hueRound: 1,
@@ -107,7 +107,7 @@ export const RAINBOW: Designs = [
         [PINK, AMBER],
         [SKY, VIOLET],
       ],
-      13,
+      17,
     ),
   ],
   ['lava', 'Lava', pour(['#c2183c', RED, ORANGE, YELLOW, ORANGE], -1)],

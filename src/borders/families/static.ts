@@ -12,7 +12,7 @@ const metal = (inks: Ink[]): Design =>
 const blend = (inks: Ink[]): Design =>
   still('A blend from end to end', ribbon(inks, { hueAcross: 1 - 1 / inks.length }));
 
-const FILLS = 'Fills with the timer, the track or the charge';
+const FILLS = 'Fills with the timer, track or charge';
 const clockwise = { span: byProgress(0, 1), centre: byProgress(0, 0.5) };
 const notches = { count: 72, stub: 0.8, width: 2 };
 
@@ -26,7 +26,7 @@ export const STATIC: Designs = [
   HAIRLINE,
   ['none', 'None', still('No border')],
   ['solid', 'Solid', still('A plain line', ribbon([OWN]))],
-  ['album', 'Album', inAlbumColor(still('A soft glow', ribbon([OWN], { glow: 0.4, spread: 0.7 })))],
+  ['album', 'Album', inAlbumColor(still('A glowing line', ribbon([OWN], { glow: 0.4, spread: 0.7 })))],
   ['progress', 'Progress', inAlbumColor(still(FILLS, rail(OWN_PALE), ribbon([OWN], clockwise)))],
   [
     'dial',

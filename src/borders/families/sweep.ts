@@ -35,7 +35,7 @@ const light = (inks: Ink[], settings: RibbonSettings): Layer =>
 
 const comets = (inks: Flame, lightsRound: number, tail: number): Design =>
   design(
-    'Light circles the rim with a fading tail',
+    'Light circles the rim',
     3.6 / lightsRound,
     rail(inks[1]),
     light(inks, { lightsRound, tail, travel: turns(1, 0.16 * lightsRound) }),
@@ -131,7 +131,7 @@ const orbits = design(
 );
 
 const fuse = design(
-  'A spark follows the timer, the track or the charge',
+  'A spark follows the timer, track or charge',
   1.5,
   rail(ORANGE),
   ribbon([RED, AMBER], {
@@ -151,7 +151,7 @@ const fuse = design(
 const fill: RibbonSettings = { span: byProgress(0, 1), centre: 0.75 };
 
 const charge = design(
-  'A current fills the rim with the timer, the track or the charge',
+  'Fills and flows with the timer, track or charge',
   2,
   rail(GREEN),
   ribbon([GREEN], fill),
