@@ -22,7 +22,7 @@ function framesOf({ name, message, stack = '' }: Error): string[] {
   const lines = stack.split('\n');
   const headingLines = lines.splice(0, heading.split('\n').length).join('\n');
   // If the message has changed since the stack was taken, nothing says where the old one ends.
-  const endsThere = message ? headingLines.endsWith(message) : !headingLines.includes(':');
+  const endsThere = message ? headingLines.endsWith(message) : !/:\s*\S/.test(headingLines);
   if (!endsThere) return [];
 
   const end = lines.findIndex((line) => !STACK_LINE.test(line));

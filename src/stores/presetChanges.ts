@@ -1,6 +1,7 @@
 import type { Stores } from './index';
 import { lookOf, sameLook, type Look } from './look';
 import { MOST_PRESETS, newNameSchema, type Preset } from './presets';
+import type { Settings } from './settings';
 
 /** The current look and the saved ones. */
 export interface Looks {
@@ -11,17 +12,16 @@ export interface Looks {
 
 export const NO_ROOM_FOR_A_PRESET = `Eyot keeps ${MOST_PRESETS} presets at most. Delete one to make room.`;
 
+export function looksOf(settings: Settings, presets: Preset[]): Looks {
+  return { look: lookOf(settings), activePresetId: settings.activePresetId, presets };
+}
+
 /** Applies one of the changes below, whose parts are stored together. Returns what was before. */
 export function changeLooks(
   stores: Pick<Stores, 'settings' | 'presets'>,
   change: (looks: Looks) => Looks,
 ): Looks {
-  const settings = stores.settings.getState();
-  const before: Looks = {
-    look: lookOf(settings),
-    activePresetId: settings.activePresetId,
-    presets: stores.presets.getState().presets,
-  };
+  const before = looksOf(stores.settings.getState(), stores.presets.getState().presets);
   const { look, activePresetId, presets } = change(before);
   stores.presets.setState({ presets });
   stores.settings.setState({ ...look, activePresetId });
