@@ -5,7 +5,7 @@ import type { Tone } from '@/theme/palette';
 import { SIZE, SPACE } from '@/theme/tokens';
 
 import { Icon, IconWell, type IconName } from './Icon';
-import { SwitchTrack, type SwitchState } from './Switch';
+import { SwitchTarget, SwitchTrack, type SwitchState } from './Switch';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
@@ -83,27 +83,27 @@ export function SwitchRow({
   ...row
 }: RowProps & SwitchState): ReactNode {
   return (
-    <Tappable
-      role="switch"
+    <SwitchTarget
       label={row.title}
       accessibilityHint={row.subtitle}
-      aria-checked={value}
-      disabled={disabled}
-      haptic="toggle"
-      onPress={() => onChange(!value)}
+      {...{ value, onChange, disabled }}
       style={styles.row}
     >
       {/* A recycled list row starts afresh, so that its switch does not slide. */}
       <RowContent {...row} trailing={<SwitchTrack key={row.title} on={value} />} />
-    </Tappable>
+    </SwitchTarget>
   );
+}
+
+export function RadioMark({ chosen }: { chosen: boolean }): ReactNode {
+  const name = chosen ? 'radio-button-on' : 'radio-button-off';
+  return <Icon name={name} tone={chosen ? 'accent' : 'faint'} size={22} />;
 }
 
 type ChoiceRowProps = RowProps & { chosen: boolean; onPress(): void };
 
 /** One of several, inside a `<Card role="radiogroup" aria-label>`. */
 export function ChoiceRow({ chosen, onPress, ...row }: ChoiceRowProps): ReactNode {
-  const mark = chosen ? 'radio-button-on' : 'radio-button-off';
   return (
     <Tappable
       role="radio"
@@ -114,10 +114,7 @@ export function ChoiceRow({ chosen, onPress, ...row }: ChoiceRowProps): ReactNod
       onPress={onPress}
       style={styles.row}
     >
-      <RowContent
-        {...row}
-        trailing={<Icon name={mark} tone={chosen ? 'accent' : 'faint'} size={22} />}
-      />
+      <RowContent {...row} trailing={<RadioMark chosen={chosen} />} />
     </Tappable>
   );
 }

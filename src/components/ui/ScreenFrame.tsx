@@ -1,5 +1,4 @@
-import { useIsFocused } from 'expo-router';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import Animated, {
   interpolate,
@@ -15,15 +14,12 @@ import { clamp } from '@/lib/numbers';
 import { SPACE } from '@/theme/tokens';
 import { paletteStyles } from '@/theme/usePalette';
 
-import { Snackbar } from './Snackbar';
+import { Floating } from './Floating';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 import { useScreenLayout } from './useScreenLayout';
 
 /** How far the scroller around a part has scrolled; null outside one. */
 export const ScrolledContext = createContext<SharedValue<number> | null>(null);
-
-/** What the app has to say on whichever screen is in front. */
-export const AppNoticeContext = createContext<ReactNode>(null);
 
 export interface FrameProps extends TitleBarProps {
   /** Stays in view: above the content, or beside it in landscape. */
@@ -49,8 +45,6 @@ export function ScreenFrame({
 }: FrameProps & { children(scroller: ScrollerProps): ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const focused = useIsFocused();
-  const notice = use(AppNoticeContext);
   const { short, gutter, edge, titleHeight } = useScreenLayout();
   const split = short && !!pinned;
   const side = split ? edge : gutter;
@@ -100,13 +94,7 @@ export function ScreenFrame({
           </ScrolledContext>
           {!split && <Animated.View style={[styles.rule, appearing]} />}
         </View>
-        <View
-          aria-live="polite"
-          style={[styles.floating, { left: gutter, right: gutter, bottom: homeBar + SPACE.md }]}
-        >
-          {focused && <Snackbar />}
-          {focused && notice}
-        </View>
+        <Floating bottom={homeBar} />
       </View>
       {footer && (
         <View
@@ -133,7 +121,6 @@ const useStyles = paletteStyles((palette) => ({
   pinned: { zIndex: 1, paddingVertical: SPACE.sm, gap: SPACE.sm },
   pinnedBeside: { width: '50%', paddingRight: SPACE.sm, overflow: 'hidden' },
   rule: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: palette.hairline },
-  floating: { position: 'absolute', zIndex: 2, gap: SPACE.sm, pointerEvents: 'box-none' },
   footer: {
     flexDirection: 'row',
     gap: SPACE.md,

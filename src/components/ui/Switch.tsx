@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 import { RADIUS, SIZE } from '@/theme/tokens';
 import { paletteStyles } from '@/theme/usePalette';
 
-import { Tappable } from './Tappable';
+import { Tappable, type TappableProps } from './Tappable';
 import { useEased } from './useMotion';
 
 const TRACK = { width: 42, height: 26, padding: 3 };
@@ -16,28 +16,31 @@ export interface SwitchState {
   disabled?: boolean;
 }
 
-export function Switch({
-  label,
+/** Anything that acts as a switch when tapped. */
+export function SwitchTarget({
   value,
   onChange,
-  disabled,
-}: SwitchState & { label: string }): ReactNode {
+  ...rest
+}: SwitchState & Omit<TappableProps, 'onPress'>): ReactNode {
   return (
     <Tappable
       role="switch"
-      label={label}
       aria-checked={value}
-      disabled={disabled}
       haptic="toggle"
       onPress={() => onChange(!value)}
-      style={useStyles().target}
-    >
-      <SwitchTrack on={value} />
-    </Tappable>
+      {...rest}
+    />
   );
 }
 
-/** The picture of a switch, for a larger control that acts as one. */
+export function Switch(props: SwitchState & { label: string }): ReactNode {
+  return (
+    <SwitchTarget {...props} style={useStyles().target}>
+      <SwitchTrack on={props.value} />
+    </SwitchTarget>
+  );
+}
+
 export function SwitchTrack({ on }: { on: boolean }): ReactNode {
   const styles = useStyles();
   const eased = useEased(['backgroundColor', 'transform']);

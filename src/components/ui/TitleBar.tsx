@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -16,7 +16,7 @@ const COLLAPSED_SCALE = TYPE.title.size / TYPE.largeTitle.size;
 
 export interface TitleBarProps {
   title: string;
-  /** The screen that Back leads to. A tab has none, and its title stays put. */
+  /** Where Back leads, unless the link gave a `from`. A tab has none, and its title stays put. */
   parent?: string;
   /** Controls at the far end of the bar. */
   trailing?: ReactNode;
@@ -41,6 +41,7 @@ export function TitleBar({
   travel,
 }: TitleBarProps & Collapse): ReactNode {
   const { short } = useScreenLayout();
+  const { from = parent } = useLocalSearchParams<{ from?: string }>();
   const fading = useAnimatedStyle(() => ({
     opacity: interpolate(scrolled.get(), [0, travel / 3], [1, 0], 'clamp'),
   }));
@@ -71,12 +72,12 @@ export function TitleBar({
     <>
       <View style={styles.bar}>
         {parent && (
-          <Tappable label={`Back to ${parent}`} onPress={goBack} style={styles.back}>
+          <Tappable label={`Back to ${from}`} onPress={goBack} style={styles.back}>
             <Icon name="chevron-back" size={CHEVRON} />
             {travel > 0 && (
               <Animated.View style={fading}>
                 <Text variant="label" font="regular" tone="muted">
-                  {parent}
+                  {from}
                 </Text>
               </Animated.View>
             )}

@@ -1,3 +1,4 @@
+export { AppIcon } from './AppIcon';
 export { Banner } from './Banner';
 export { Button, IconButton, type Action } from './Button';
 export { Card, Divider } from './Card';

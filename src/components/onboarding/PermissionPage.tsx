@@ -1,0 +1,69 @@
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Disclosure } from '@/components/permissions/Disclosure';
+import { GrantHelp } from '@/components/permissions/GrantHelp';
+import { useGranting } from '@/components/permissions/useGranting';
+import { Card, Medallion, Text, useReduceMotion, useScreenLayout } from '@/components/ui';
+import { SPACE } from '@/theme/tokens';
+
+import { GrantRow } from './GrantRow';
+import type { Page } from './pages';
+
+export function PermissionPage({ page: { title, reason, icon, asks } }: { page: Page }): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  const animated = !useReduceMotion();
+  const { backFrom } = useGranting();
+  const { short, gutter, edge } = useScreenLayout();
+  const alone = asks.length === 1;
+
+  function revealHelp(): void {
+    if (alone && backFrom === asks[0]) scroller.current?.scrollToEnd({ animated });
+  }
+
+  return (
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      persistentScrollbar
+      onContentSizeChange={revealHelp}
+      contentContainerStyle={[
+        styles.page,
+        short && styles.sideBySide,
+        { paddingHorizontal: short ? edge : gutter },
+      ]}
+    >
+      <View style={[styles.masthead, short && styles.half]}>
+        <Medallion name={icon} />
+        <Text role="heading" variant="title" centred>
+          {title}
+        </Text>
+        <Text tone="muted" centred>
+          {reason}
+        </Text>
+      </View>
+      <View style={[styles.cards, short && styles.half]}>
+        <Card divided>
+          {asks[0] === 'accessibility' && (
+            <View style={styles.disclosure}>
+              <Disclosure />
+            </View>
+          )}
+          {asks.map((name) => (
+            <GrantRow key={name} name={name} alone={alone} />
+          ))}
+        </Card>
+        <GrantHelp names={asks} />
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { gap: SPACE.xl, paddingVertical: SPACE.sm },
+  sideBySide: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  half: { flex: 1 },
+  masthead: { alignItems: 'center', gap: SPACE.md, paddingHorizontal: SPACE.lg },
+  cards: { gap: SPACE.md },
+  disclosure: { padding: SPACE.lg, gap: SPACE.md },
+});
