@@ -10,12 +10,13 @@ const NIGHT_LIT = '#182647';
 /** The mark is drawn on an adaptive icon's grid, of which a launcher shows the middle 72. */
 const GRID = 108;
 const CENTRE = GRID / 2;
-const ISLAND = { top: 34, width: 48, height: 19 };
-const CAMERA = { x: 68.5, y: ISLAND.top + ISLAND.height / 2, radius: 4.4 };
-const RIPPLE = { halfWave: 8, swell: 2.7, thickness: 3.3 };
+const ISLAND = { y: 44.5, width: 50, height: 19 };
+const CAMERA = { x: 38.5, size: 9 };
+const SOUND_BARS = { x: 59.5, gap: 4.2, width: 2.5, heights: [4.5, 10, 7, 4] };
+const RIPPLE = { halfWave: 8.4, swell: 2.2, thickness: 3 };
 const RIPPLES = [
-  { y: 62.5, halfWaves: 5, opacity: 0.85 },
-  { y: 71.5, halfWaves: 3, opacity: 0.5 },
+  { y: 62, halfWaves: 5, opacity: 0.85 },
+  { y: 70, halfWaves: 3, opacity: 0.5 },
 ];
 
 type Layer = (kit: CanvasKit, canvas: Canvas) => void;
@@ -31,27 +32,38 @@ const water: Layer = (kit, canvas) => {
   const paint = paintOf(kit, NIGHT);
   const colours = [NIGHT_LIT, NIGHT].map((colour) => kit.parseColorString(colour));
   paint.setShader(
-    kit.Shader.MakeRadialGradient([CENTRE, CAMERA.y], 52, colours, null, kit.TileMode.Clamp),
+    kit.Shader.MakeRadialGradient([CENTRE, ISLAND.y], 52, colours, null, kit.TileMode.Clamp),
   );
   canvas.drawPaint(paint);
 };
 
+function capsule(kit: CanvasKit, x: number, width: number, height: number): Float32Array {
+  const radius = Math.min(width, height) / 2;
+  return kit.RRectXY(
+    kit.XYWHRect(x - width / 2, ISLAND.y - height / 2, width, height),
+    radius,
+    radius,
+  );
+}
+
 function island(topColour: string, bottomColour: string): Layer {
   return (kit, canvas) => {
-    const { top, width, height } = ISLAND;
+    const { y, width, height } = ISLAND;
     const colours = [topColour, bottomColour].map((colour) => kit.parseColorString(colour));
+    const [top, bottom] = [y - height / 2, y + height / 2];
     const paint = paintOf(kit, bottomColour);
     paint.setShader(
-      kit.Shader.MakeLinearGradient([0, top], [0, top + height], colours, null, kit.TileMode.Clamp),
+      kit.Shader.MakeLinearGradient([0, top], [0, bottom], colours, null, kit.TileMode.Clamp),
     );
-    const pill = (x: number, y: number, across: number, down: number): Float32Array =>
-      kit.RRectXY(kit.XYWHRect(x - across / 2, y - down / 2, across, down), down / 2, down / 2);
-    const lens = CAMERA.radius * 2;
-    canvas.drawDRRect(
-      pill(CENTRE, CAMERA.y, width, height),
-      pill(CAMERA.x, CAMERA.y, lens, lens),
-      paint,
+    const bars = SOUND_BARS.heights.map((tall, index) =>
+      capsule(kit, SOUND_BARS.x + index * SOUND_BARS.gap, SOUND_BARS.width, tall),
     );
+    canvas.save();
+    for (const hole of [capsule(kit, CAMERA.x, CAMERA.size, CAMERA.size), ...bars]) {
+      canvas.clipRRect(hole, kit.ClipOp.Difference, true);
+    }
+    canvas.drawRRect(capsule(kit, CENTRE, width, height), paint);
+    canvas.restore();
   };
 }
 
@@ -81,14 +93,16 @@ function ripples(colour: string, { fading }: { fading: boolean }): Layer {
 const MARK = [island(ACCENT_LIT, ACCENT), ripples(ACCENT, { fading: true })];
 const SILHOUETTE = [island('#ffffff', '#ffffff'), ripples('#ffffff', { fading: false })];
 
+const NOTICE_ICON = 'modules/eyot-permissions/android/src/main/res/drawable-xxxhdpi/eyot_notice';
+
 /** `span` is how much of the grid the picture shows. */
 const PICTURES = [
-  { name: 'icon', pixels: 512, span: 72, layers: [water, ...MARK] },
-  { name: 'adaptive-background', pixels: 432, span: GRID, layers: [water] },
-  { name: 'adaptive-foreground', pixels: 432, span: GRID, layers: MARK },
-  { name: 'adaptive-monochrome', pixels: 432, span: GRID, layers: SILHOUETTE },
-  { name: 'splash', pixels: 640, span: 72, layers: MARK },
-  { name: 'notification', pixels: 96, span: 52, layers: SILHOUETTE },
+  { name: 'assets/icon', pixels: 512, span: 72, layers: [water, ...MARK] },
+  { name: 'assets/adaptive-background', pixels: 432, span: GRID, layers: [water] },
+  { name: 'assets/adaptive-foreground', pixels: 432, span: GRID, layers: MARK },
+  { name: 'assets/adaptive-monochrome', pixels: 432, span: GRID, layers: SILHOUETTE },
+  { name: 'assets/splash', pixels: 640, span: 72, layers: MARK },
+  { name: NOTICE_ICON, pixels: 96, span: 54, layers: SILHOUETTE },
 ];
 
 void CanvasKitInit().then((kit) => {
@@ -101,6 +115,6 @@ void CanvasKitInit().then((kit) => {
     for (const draw of layers) draw(kit, canvas);
     const png = surface.makeImageSnapshot().encodeToBytes();
     if (!png) throw new Error(`${name} could not be encoded.`);
-    writeFileSync(`assets/${name}.png`, png);
+    writeFileSync(`${name}.png`, png);
   }
 });
