@@ -75,6 +75,10 @@ describe('version 1 of the backup file', () => {
     ['decomposed accents', TEXT.normalize('NFD')],
   ])('reads the same with %s', (_, text) => expect(readBackup(text)).toEqual(version1));
 
+  it.each(['2027-01-05 09:30:00Z', '2027-01-05T10:30:00+0100'])('may be dated %j', (createdAt) => {
+    expect(readBackup(JSON.stringify({ ...version1, createdAt })).createdAt).toBe(createdAt);
+  });
+
   it('can be read even if the stores held ids that name nothing', async () => {
     const phone = await openPhone();
     phone.stores.settings.setState({ activePresetId: 'gone', borderStyleId: 'gone' });
@@ -90,6 +94,8 @@ describe('a file that is refused', () => {
     ['{"version":1,"settings":{}}', 'not an Eyot backup'],
     ['{"format":"eyot-backup","version":2}', 'newer version'],
     [TEXT.slice(0, 60), 'cut short'],
+    ['{"format":"eyot-backup",}', 'not valid JSON'],
+    [[...'{"format":"eyot-backup"}'].join('\0'), 'not saved as UTF-8'],
   ])('%j is said to be %j', (text, cause) => expect(() => readBackup(text)).toThrow(cause));
 
   it.each([
@@ -101,7 +107,7 @@ describe('a file that is refused', () => {
     ['"" for presets[1].name', (b) => (b.presets[1].name = '')],
     ['for presets[1]', (b) => b.presets.splice(1, 0, {})],
     ['"my game" for hiddenApps[0]', (b) => (b.hiddenApps[0] = 'my game')],
-    ['for weather.manualPlace', (b) => (b.weather.manualPlace = { lat: 1, lon: 2 })],
+    ['cannot use weather.manualPlace', (b) => (b.weather.manualPlace = { lat: 1, lon: 2 })],
     ['theme.accent is missing', (b) => delete b.theme.accent],
     ['settings is missing', (b) => delete b.settings],
   ])('names %j and changes nothing', async (cause, edit) => {

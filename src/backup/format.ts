@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { z } from 'zod';
 
 import { borderStyle } from '@/borders/catalogue';
@@ -6,7 +7,7 @@ import { appRulesSchema, hiddenAppsSchema } from '@/stores/apps';
 import type { Look } from '@/stores/look';
 import { modulesSchema } from '@/stores/modules';
 import { activePreset } from '@/stores/presetChanges';
-import { presetListSchema } from '@/stores/presets';
+import { MOST_PRESETS, presetListSchema } from '@/stores/presets';
 import { settingsSchema } from '@/stores/settings';
 import { themeChoiceSchema } from '@/stores/theme';
 import { weatherSettingsSchema } from '@/stores/weather';
@@ -18,11 +19,21 @@ export const MOST_BYTES = 1024 * 1024;
 /** A backup that cannot be made or taken. Its message is for the owner. */
 export class BackupRefusal extends Error {}
 
+export function refusePastMostPresets(total: number): void {
+  if (total <= MOST_PRESETS) return;
+  throw new BackupRefusal(
+    `This would make ${total} presets, and Eyot keeps ${MOST_PRESETS} at most.`,
+  );
+}
+
 /** The stores' own schemas, which repair what is wrong. Reading a file refuses any repair. */
 export const backupSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
   version: z.literal(BACKUP_VERSION),
-  createdAt: z.iso.datetime({ offset: true }),
+  createdAt: z
+    .string()
+    .regex(/^\d{4}-\d\d-\d\d/)
+    .refine((time) => dayjs(time).isValid()),
   settings: settingsSchema,
   modules: modulesSchema,
   theme: themeChoiceSchema,

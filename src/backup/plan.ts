@@ -1,8 +1,8 @@
 import type { StoredData } from '@/stores';
 import { sameLook } from '@/stores/look';
-import { MOST_PRESETS, nameKey, numberedName, type Preset } from '@/stores/presets';
+import { nameKey, numberedName, type Preset } from '@/stores/presets';
 
-import { BackupRefusal, type Backup } from './format';
+import { refusePastMostPresets, type Backup } from './format';
 
 /** What becomes of one of a backup's presets. */
 export interface Arrival {
@@ -15,12 +15,6 @@ export interface Arrival {
 export interface ImportPlan {
   changes: Partial<StoredData>;
   arrivals: Arrival[];
-}
-
-function tooManyPresets(total: number): BackupRefusal {
-  return new BackupRefusal(
-    `This would make ${total} presets, and Eyot keeps ${MOST_PRESETS} at most.`,
-  );
 }
 
 function arrivalsOf(incoming: Preset[], own: Preset[], newId: () => string): Arrival[] {
@@ -48,11 +42,10 @@ function arrivalsOf(incoming: Preset[], own: Preset[], newId: () => string): Arr
 
 /** A backup replaces the settings and the app lists. To the presets it only adds. */
 export function planImport(backup: Backup, data: StoredData, newId: () => string): ImportPlan {
-  if (backup.presets.length > MOST_PRESETS) throw tooManyPresets(backup.presets.length);
   const own = data.presets.presets;
   const arrivals = arrivalsOf(backup.presets, own, newId);
   const presets = [...own, ...arrivals.flatMap(({ to, alreadyHere }) => (alreadyHere ? [] : [to]))];
-  if (presets.length > MOST_PRESETS) throw tooManyPresets(presets.length);
+  refusePastMostPresets(presets.length);
 
   const active = arrivals.find(({ from }) => from.id === backup.settings.activePresetId);
   return {

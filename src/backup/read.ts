@@ -5,21 +5,39 @@ import { cleanTitle, cut } from '@/lib/text';
 import type { Look } from '@/stores/look';
 import { repairsOf, type Repair } from '@/stores/repairs';
 
-import { BACKUP_FORMAT, BACKUP_VERSION, BackupRefusal, backupSchema, type Backup } from './format';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  BackupRefusal,
+  backupSchema,
+  refusePastMostPresets,
+  type Backup,
+} from './format';
 
 const LONGEST_QUOTE = 60;
 
-const heading = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number().catch(0) });
+const heading = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.number().catch(0),
+  presets: z.array(z.unknown()).catch([]),
+});
 
 function quote(text: string): string {
   return cut(cleanTitle(text), LONGEST_QUOTE);
 }
 
-function damaged({ path, given }: Repair): BackupRefusal {
+function damaged({ path, given, unknown }: Repair): BackupRefusal {
   const place = quote(z.core.toDotPath(path));
   if (given === undefined) return new BackupRefusal(`This backup is damaged: ${place} is missing.`);
+  if (unknown) return new BackupRefusal(`This backup is damaged: Eyot cannot use ${place}.`);
   const value = given instanceof Object ? 'what it holds' : quote(JSON.stringify(given));
   return new BackupRefusal(`This backup is damaged: Eyot cannot use ${value} for ${place}.`);
+}
+
+function whyNotJson(text: string): string {
+  if (text.includes('\0')) return 'it was not saved as UTF-8';
+  if (text.split('{').length > text.split('}').length) return 'it was cut short';
+  return 'it is not valid JSON. If it was edited, look for a stray comma, quote, word or comment';
 }
 
 function parseJson(text: string): unknown {
@@ -28,9 +46,7 @@ function parseJson(text: string): unknown {
     return JSON.parse(text);
   } catch {
     if (!text.replaceAll('\0', '').includes(BACKUP_FORMAT)) return null;
-    throw new BackupRefusal(
-      'This backup is damaged: it was cut short, or is no longer JSON saved as UTF-8.',
-    );
+    throw new BackupRefusal(`This backup is damaged: ${whyNotJson(text)}.`);
   }
 }
 
@@ -59,11 +75,12 @@ function brokenLinks({ settings, presets }: Backup): Repair[] {
 export function readBackup(text: string): Backup {
   // Trimming also takes off a byte-order mark.
   const json = parseJson(text.trim());
-  const version = heading.safeParse(json).data?.version;
-  if (version === undefined) throw new BackupRefusal('This file is not an Eyot backup.');
-  if (version > BACKUP_VERSION) {
+  const head = heading.safeParse(json).data;
+  if (!head) throw new BackupRefusal('This file is not an Eyot backup.');
+  if (head.version > BACKUP_VERSION) {
     throw new BackupRefusal('This backup is from a newer version of Eyot. Update Eyot to open it.');
   }
+  refusePastMostPresets(head.presets.length);
 
   const { data, error } = backupSchema.safeParse(json, { reportInput: true });
   const [fault] = data

@@ -5,6 +5,8 @@ export interface Repair {
   path: PropertyKey[];
   /** Undefined where the value was missing. */
   given: unknown;
+  /** The schema has no place for it. */
+  unknown?: boolean;
 }
 
 function isRecord(value: unknown): value is Record<string, unknown> {
@@ -25,5 +27,7 @@ export function repairsOf(given: unknown, parsed: unknown, path: Repair['path'] 
     return [...keys].flatMap((key) => repairsOf(given[key], parsed[key], [...path, key]));
   }
   const tidied = typeof given === 'string' ? tidyName(given) : given;
-  return given === parsed || tidied === parsed ? [] : [{ path, given }];
+  return given === parsed || tidied === parsed
+    ? []
+    : [{ path, given, unknown: parsed === undefined }];
 }
