@@ -16,16 +16,28 @@ const declarations = readTypeScript(
   folders.map((folder) => inModules(folder, 'native.ts')),
 );
 
-function sidesOf(folder, edit = (source) => source) {
-  const sources = readdirSync(inModules(folder, 'android/src/main'), { recursive: true })
+function kotlinOf(folder) {
+  return readdirSync(inModules(folder, 'android/src/main'), { recursive: true })
     .filter((file) => file.endsWith('.kt'))
-    .map((file) => edit(read(folder, 'android/src/main', file)));
-  return [declarations[folders.indexOf(folder)], readKotlin(sources)];
+    .map((file) => read(folder, 'android/src/main', file));
+}
+
+function sidesOf(folder, edit = (source) => source) {
+  return [declarations[folders.indexOf(folder)], readKotlin(kotlinOf(folder).map(edit))];
 }
 
 describe.each(folders)('%s', (folder) => {
   test('TypeScript and Kotlin agree', () => {
     expect(differences(...sidesOf(folder))).toEqual([]);
+  });
+
+  // Its overloads are ambiguous without an arrow, and ktlint removes a bare one.
+  test('a suspending function with no arguments uses SuspendBody, not Coroutine', () => {
+    expect(
+      kotlinOf(folder)
+        .join()
+        .match(/.* Coroutine \{(?!\s*\w+: )/g),
+    ).toBeNull();
   });
 
   test('TypeScript declares exactly the modules that Expo registers', () => {

@@ -13,7 +13,8 @@ const STRING_OR_COMMENT = /("(?:[^"\\\n]|\\.)*")|\/\/.*|\/\*[\s\S]*?\*\//g;
 const MODULE = /\bclass (\w+) : Module\(\)/;
 const RECORD = /\bclass (\w+)\(((?:[^()]|\([^()]*\))*)\)\s*:\s*Record\b/g;
 const FIELD = /@Field(?:\((?:key = )?"(\w+)"\))?\s+va[lr] (\w+): ([\w<>?]+)/g;
-const FUNCTION = /\b(Async)?Function\("(\w+)"\)(?: Coroutine)? \{((?:\s*\w+: [\w<>?]+,?)+\s*->)?/g;
+const FUNCTION =
+  /\b(Async)?Function\("(\w+)"\)(?: Coroutine|\.SuspendBody<\S+>)? \{((?:\s*\w+: [\w<>?]+,?)+\s*->)?/g;
 
 function captures(source: string, pattern: RegExp): string[] {
   return [...source.matchAll(pattern)].map(([, captured = '']) => captured);
