@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Divider, IconWell, SwitchRow } from '@/components/ui';
-import { appIconId, type InstalledApp } from '@/phone';
-import { usePicture } from '@/runtime/usePicture';
-import { RADIUS, SIZE } from '@/theme/tokens';
+import { AppIcon, Divider, SwitchRow } from '@/components/ui';
+import type { InstalledApp } from '@/phone';
+import { RADIUS } from '@/theme/tokens';
 import { paletteStyles } from '@/theme/usePalette';
 
 interface AppRowProps {
@@ -18,20 +17,13 @@ interface AppRowProps {
 /** One slice of the card that the list's rows make together. */
 export function AppRow({ app, on, onChange, first, last }: AppRowProps): ReactNode {
   const styles = useStyles();
-  const uri = usePicture(appIconId(app.packageName));
   return (
     <View style={[styles.slice, first && styles.first, last && styles.last]}>
       <SwitchRow
         title={app.label}
         subtitle={app.label === app.packageName ? undefined : app.packageName}
         lines={1}
-        leading={
-          uri ? (
-            <Image aria-hidden source={{ uri }} fadeDuration={0} style={styles.icon} />
-          ) : (
-            <IconWell name="cube-outline" tone="faint" />
-          )
-        }
+        leading={<AppIcon packageName={app.packageName} />}
         value={on}
         onChange={onChange}
       />
@@ -54,5 +46,4 @@ const useStyles = paletteStyles((palette) => ({
     borderBottomLeftRadius: RADIUS.md,
     borderBottomRightRadius: RADIUS.md,
   },
-  icon: { width: SIZE.well, height: SIZE.well },
 }));
