@@ -4,7 +4,7 @@ import mix from 'colord/plugins/mix';
 
 extend([a11y, mix]);
 
-const TEXT_CONTRAST = 4.5;
+export const TEXT_CONTRAST = 4.5;
 const STEPS = 20;
 
 const HUES = {

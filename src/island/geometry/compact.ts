@@ -1,0 +1,123 @@
+import type { Outline } from '@/borders/outline';
+import { clamp } from '@/lib/numbers';
+import type { Rect } from '@/phone';
+
+import { between, bottomOf, centreOf, contains, grown, overlaps, rightOf } from './rect';
+import {
+  fitted,
+  floating,
+  homeRow,
+  laneOf,
+  outlineAround,
+  slotsIn,
+  topUnder,
+  type Site,
+} from './site';
+
+export const BUBBLE_GAP = 8;
+const LARGEST_BUBBLE = 52;
+const NOTCH = { width: 96, height: 36, rim: 4 };
+const LINE = { height: 20, below: 8, inset: 16, islandWidth: 276 };
+const DOT_GAP = 6;
+
+/** What the compact island has to hold besides its two slots. */
+export interface Extras {
+  bubble: boolean;
+  line: boolean;
+  dot: boolean;
+}
+
+export interface CompactLayout {
+  outline: Outline;
+  leading: Rect;
+  trailing: Rect;
+  pictureSize: number;
+  dot: Rect | null;
+  line: Rect | null;
+  bubble: Outline | null;
+}
+
+/** The side of the picture in a pill or a bubble of this height. */
+export function pictureSizeFor(height: number): number {
+  return Math.round(clamp((height * 2) / 3, 14, 44));
+}
+
+/** The bare notch: what is left of the island round the camera. */
+export function notchOutline(site: Site): Outline {
+  const row = homeRow(site);
+  const camera = site.camera && overlaps(row, site.camera) ? site.camera : null;
+  const core = camera ? grown(camera, NOTCH.rim, NOTCH.rim) : { ...fitted(row, 0, row), height: 0 };
+  const { x, y } = centreOf(core);
+  const height = Math.min(Math.max(NOTCH.height, core.height), row.height);
+  const evenWidth = 2 * Math.min(x - row.x, rightOf(row) - x);
+  const width = Math.max(Math.min(NOTCH.width, evenWidth), core.width + NOTCH.rim * 2, height);
+  const top = clamp(y - height / 2, row.y, bottomOf(row) - height);
+  const body = fitted({ ...core, y: top, height }, width, row);
+  return outlineAround(site, body, site.look.cornerRadiusDp);
+}
+
+/** Narrows the row at both ends until a bubble fits, but never so as to uncover the camera. */
+function withBubbleOn(side: -1 | 1, site: Site, row: Rect): { row: Rect; bubble: Rect } {
+  const size = Math.min(row.height, LARGEST_BUBBLE);
+  const lane = laneOf(site);
+  const spare = side > 0 ? rightOf(lane) - rightOf(row) : row.x - lane.x;
+  const trim = Math.max(size + BUBBLE_GAP - spare, 0);
+  const covered = site.camera && overlaps(row, site.camera) ? site.camera : fitted(row, 0, row);
+  const kept = grown(covered, NOTCH.rim, 0);
+  const narrowed = between(
+    row,
+    clamp(kept.x, row.x, row.x + trim),
+    clamp(rightOf(kept), rightOf(row) - trim, rightOf(row)),
+  );
+  const beside = (other: Rect): Rect => ({
+    x: side > 0 ? rightOf(other) + BUBBLE_GAP : other.x - BUBBLE_GAP - size,
+    y: centreOf(row).y - size / 2,
+    width: size,
+    height: size,
+  });
+  const blocked = site.camera && overlaps(beside(narrowed), site.camera) ? site.camera : null;
+  return { row: narrowed, bubble: beside(blocked ?? narrowed) };
+}
+
+function withBubble(site: Site, row: Rect): { row: Rect; bubble: Rect | null } {
+  const [best] = [withBubbleOn(1, site, row), withBubbleOn(-1, site, row)]
+    .filter(({ bubble }) => contains(site.ground, bubble))
+    .sort((a, b) => Math.round(b.row.width - a.row.width));
+  return best ?? { row, bubble: null };
+}
+
+function takeDot(slot: Rect, size: number): { trailing: Rect; dot: Rect | null } {
+  if (slot.width < size) return { trailing: slot, dot: null };
+  const x = rightOf(slot) - size;
+  return {
+    trailing: between(slot, slot.x, x - DOT_GAP),
+    dot: { x, y: centreOf(slot).y - size / 2, width: size, height: size },
+  };
+}
+
+export function compactLayout(site: Site, extras: Extras): CompactLayout {
+  const home = homeRow(site, extras.line ? LINE.height + LINE.below : 0);
+  const width = Math.max(home.width, extras.line ? LINE.islandWidth : 0);
+  const wide = fitted(home, width, laneOf(site));
+  const { row, bubble } = extras.bubble ? withBubble(site, wide) : { row: wide, bubble: null };
+
+  const pictureSize = pictureSizeFor(Math.min(row.height, row.width / 3.5));
+  const padding = Math.min(Math.round(pictureSize / 3) + (row.height > 60 ? 4 : 0), row.width / 12);
+  const inside = between(row, row.x + padding, rightOf(row) - padding * 1.4);
+  const [leading, end] = slotsIn(site, inside, pictureSize, 0.48);
+
+  const line = extras.line
+    ? { ...grown(row, -LINE.inset, 0), y: topUnder(site, row, LINE.height), height: LINE.height }
+    : null;
+  const height = line ? bottomOf(line) + LINE.below - row.y : row.height;
+  const { cornerRadiusDp } = site.look;
+  const radius = line ? Math.min(cornerRadiusDp, row.height / 2) * 1.2 : cornerRadiusDp;
+  return {
+    outline: outlineAround(site, { ...row, height }, radius),
+    leading,
+    ...(extras.dot ? takeDot(end, clamp(pictureSize / 3, 6, 10)) : { trailing: end, dot: null }),
+    pictureSize,
+    line,
+    bubble: bubble && floating(site, bubble, cornerRadiusDp),
+  };
+}

@@ -1,0 +1,85 @@
+import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+
+import type { Wording } from '../../activity';
+import { CARD_PADDING, type CardLayout } from '../../geometry/card';
+import { cardScale } from '../../geometry/pose';
+import { useFade } from '../Crossfade';
+import { Glyph } from '../parts/Glyph';
+import { IslandText } from '../parts/IslandText';
+import type { Standing } from '../spoken';
+import { pinned, useShell, useTestId } from '../useShell';
+import { TopRow } from './TopRow';
+
+export const BODY_TOP = 4;
+
+export interface CardSetting {
+  layout: CardLayout;
+  standing: Standing;
+  failure: string | null;
+  /** Reports how high the body would like to be. */
+  onHeight(height: number): void;
+}
+
+interface CardFrameProps extends CardSetting {
+  wording: Wording;
+  shift: DerivedValue<number>;
+  children: ReactNode;
+}
+
+function Failure({ message }: { message: string }): ReactNode {
+  const testID = useTestId('island-failure');
+  return (
+    <View testID={testID} role="alert" aria-live="polite" style={styles.failure}>
+      <Glyph name="alert-circle" size={16} ink="red" />
+      <IslandText variant="caption" font="medium" ink="red" numberOfLines={2}>
+        {message}
+      </IslandText>
+    </View>
+  );
+}
+
+/** What every card has round its own content. It keeps its size while the shape morphs. */
+export function CardFrame(props: CardFrameProps): ReactNode {
+  const { layout, standing, failure, onHeight, wording, shift, children } = props;
+  const { outline, body } = layout;
+  const { shape } = useShell();
+  const { leaving } = useFade();
+  const testID = useTestId('island-expanded');
+  const [height, setHeight] = useState<number | null>(null);
+  useLayoutEffect(() => {
+    if (height !== null && !leaving) onHeight(height);
+  }, [height, leaving, onHeight]);
+
+  const { width } = outline;
+  const scaled = useAnimatedStyle(() => ({
+    transform: [{ scale: cardScale(shape.get(), width) }],
+  }));
+  const shifted = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
+  return (
+    <Animated.View
+      testID={testID}
+      style={[styles.card, pinned(outline, outline, 'centre'), scaled]}
+    >
+      <TopRow wording={wording} layout={layout} standing={standing} />
+      <Animated.View style={[pinned(body, outline, 'left'), shifted]}>
+        <ScrollView
+          scrollEnabled={height !== null && height > body.height}
+          keyboardShouldPersistTaps="always"
+          onContentSizeChange={(_, content) => setHeight(Math.round(content))}
+          contentContainerStyle={styles.body}
+        >
+          {children}
+          {failure !== null && <Failure message={failure} />}
+        </ScrollView>
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { transformOrigin: '50% 0%' },
+  body: { padding: CARD_PADDING, paddingTop: BODY_TOP, gap: 12 },
+  failure: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+
+import type { Layout } from '../../geometry/layout';
+import { Contained } from '../Contained';
+import { Crossfade } from '../Crossfade';
+import type { Shown } from '../shown';
+import { BareFace } from './BareFace';
+import { BrokenCardFace, CardFace } from './CardFace';
+import { CompactFace } from './CompactFace';
+import { LineFace } from './LineFace';
+
+interface FacesProps {
+  shown: Shown;
+  layout: Layout;
+  onCardHeight(height: number): void;
+}
+
+function FrontFace({ shown, layout: { compact, card }, onCardHeight }: FacesProps): ReactNode {
+  const { state, front, pageIndex, pageCount, redDot, failure } = shown;
+  const standing = { expanded: card !== null, pageIndex, pageCount, redDot };
+  const bare = <BareFace state={state} standing={standing} />;
+  if (front && card) {
+    const props = { activity: front, layout: card, standing, failure, onHeight: onCardHeight };
+    return (
+      <Contained activity={front} fallback={<BrokenCardFace {...props} />}>
+        <CardFace {...props} />
+      </Contained>
+    );
+  }
+  if (!front || !compact) return bare;
+  return (
+    <Contained activity={front} fallback={bare}>
+      <CompactFace activity={front} layout={compact} standing={standing} />
+    </Contained>
+  );
+}
+
+/** All that is inside the pill. A change of state or of activity is a new face. */
+export function Faces(props: FacesProps): ReactNode {
+  const { state, front, turn, previewLine } = props.shown;
+  const { outline, compact } = props.layout;
+  return (
+    <>
+      <Crossfade id={state === 'hidden' ? null : `${state} ${front?.id}`} turn={turn}>
+        <FrontFace {...props} />
+      </Crossfade>
+      <Crossfade id={previewLine && 'line'}>
+        {previewLine && compact?.line && (
+          <LineFace line={previewLine} rect={compact.line} outline={outline} />
+        )}
+      </Crossfade>
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { Skia, TileMode, type SkCanvas, type SkColor } from '@shopify/react-native-skia';
+
+import { cardScale, type Shape } from '../../geometry/pose';
+import { centreOf, rightOf } from '../../geometry/rect';
+import { ART_GRID } from './artColors';
+import type { Mood, Painting } from './painting';
+import { GRID_PIXELS, GRID_RECT } from './sampleArt';
+import { barLevel, WAVEFORM_BARS } from './waveform';
+
+const BACKDROP_RISE = 56;
+
+export function colorOf({ red, green, blue }: Mood): SkColor {
+  'worklet';
+  return new Float32Array([red, green, blue, 1]);
+}
+
+export function paintBackdrop(
+  canvas: SkCanvas,
+  { pill }: Shape,
+  { backdrop, backdropPixels, opacity }: Painting,
+  ground: SkColor,
+): void {
+  'worklet';
+  if (!backdrop) return;
+  const { x, y, width, height } = pill;
+  const area = { x, y, width, height };
+  const paint = Skia.Paint();
+  paint.setDither(true);
+
+  // A B-spline spreads each of the grid's pixels into its neighbours: a wide blur in one pass.
+  const data = Skia.Data.fromBytes(new Uint8Array(backdropPixels.get()));
+  const image = Skia.Image.MakeImage(GRID_PIXELS, data, ART_GRID * 4);
+  paint.setAlphaf(opacity.get());
+  if (image) canvas.drawImageRectCubic(image, GRID_RECT, area, 1, 0, paint);
+
+  const from = y + backdrop.plainTop;
+  const veil = Skia.Shader.MakeLinearGradient(
+    { x, y: from },
+    { x, y: from + BACKDROP_RISE },
+    [1, 0.78, 0.42, 0.13, 0].map((alpha) => new Float32Array([...ground.slice(0, 3), alpha])),
+    null,
+    TileMode.Clamp,
+  );
+  paint.setAlphaf(1);
+  paint.setDither(false);
+  paint.setShader(veil);
+  canvas.drawRect({ ...area, height: backdrop.plainTop + BACKDROP_RISE }, paint);
+
+  veil.dispose();
+  image?.dispose();
+  data.dispose();
+  paint.dispose();
+}
+
+export function paintWaveform(
+  canvas: SkCanvas,
+  shape: Shape,
+  { waveform, backdrop, mood, opacity, shift }: Painting,
+  timeMs: number,
+): void {
+  'worklet';
+  if (!waveform) return;
+  const { pill, swell } = shape;
+  const scale = swell * (backdrop ? cardScale(shape, backdrop.cardWidth) : 1);
+  const right = backdrop ? centreOf(pill).x + (backdrop.cardWidth / 2) * scale : rightOf(pill);
+  canvas.save();
+  canvas.translate(right, pill.y);
+  canvas.scale(scale, scale);
+
+  const { rect } = waveform;
+  const pitch = rect.width / (WAVEFORM_BARS - 0.4);
+  const width = pitch * 0.6;
+  const paint = Skia.Paint();
+  paint.setColor(colorOf(mood.get()));
+  paint.setAlphaf(opacity.get());
+  for (let bar = 0; bar < WAVEFORM_BARS; bar++) {
+    const height = width + (rect.height - width) * barLevel(bar, timeMs) * mood.get().energy;
+    const x = rect.x + shift.get() + bar * pitch;
+    const y = centreOf(rect).y - height / 2;
+    canvas.drawRRect({ rect: { x, y, width, height }, rx: width / 2, ry: width / 2 }, paint);
+  }
+  paint.dispose();
+  canvas.restore();
+}
