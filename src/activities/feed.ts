@@ -34,11 +34,12 @@ export function openFeed({ phone, facts, own }: Basics): Feed {
   const listeners: ((event: FeedEvent) => void)[] = [];
   const postingApps = createStore<Record<string, string>>(() => ({}));
 
-  function read(raw: RawNotification): Posted {
+  function read(given: RawNotification): Posted {
+    const now = phone.clock.now();
+    const raw = given.postedAt > 0 && given.postedAt <= now ? given : { ...given, postedAt: now };
     const { locale, defaultDialer, clockApps } = facts.system.getState();
     const ownPackage = phone.identity.packageName;
     try {
-      const now = phone.clock.now();
       const reading = recognise(raw, { now, locale, ownPackage, defaultDialer, clockApps });
       const app = cleanTitle(raw.appLabel) || cleanTitle(raw.packageName);
       if (app && raw.packageName !== ownPackage && !(raw.packageName in postingApps.getState())) {

@@ -26,9 +26,11 @@ const VERBS: Record<CallVerb, { label: string; failure: string }> = {
 export function callControls(phone: Phone, { raw, reading }: Call, byTelecom: boolean): Control[] {
   function control(verb: CallVerb): Control[] {
     const action = reading[verb];
+    // A call that is being screened has no intent to decline, only one to hang up.
+    const intent = verb === 'decline' && raw.callType === 'screening' ? 'hangUp' : verb;
     const run = firstThatWorks(
       byTelecom && (() => (verb === 'answer' ? phone.calls.answer() : phone.calls.end())),
-      Boolean(raw.callType) && (() => phone.notifications.fireCallIntent(raw.key, verb)),
+      Boolean(raw.callType) && (() => phone.notifications.fireCallIntent(raw.key, intent)),
       action !== null && (() => phone.notifications.fireAction(raw.key, action)),
     );
     return run ? [{ id: verb, ...VERBS[verb], run }] : [];

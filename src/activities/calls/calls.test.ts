@@ -46,6 +46,11 @@ it('does not hang up by telecom while Do Not Disturb holds back a second call', 
   expect(view).toMatchObject({ order: ['calls'], sent: ['action call 0'] });
 });
 
+it('declines a call that is being screened by hanging up', async () => {
+  const screened = ringingCall({ ...callStyle, callType: 'screening' });
+  expect((await play(screened, { press: 'decline' })).sent).toEqual(['call voip hangUp']);
+});
+
 it('offers no Open while ringing, and no Hang up without a way to', async () => {
   expect((await play(ringingCall(voip))).buttons).toEqual(['decline', 'answer']);
   const bare = activeCall({ ...voip, actions: [], chronometer: {}, when: VIRTUAL_START });

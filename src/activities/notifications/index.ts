@@ -9,6 +9,7 @@ import { trackPosted } from '../feed';
 import { exposureOf, HIDDEN_WHILE_LOCKED, type Exposure } from '../lockScreen';
 import type { ActivityModule } from '../module';
 import { Inbox, type Note } from './inbox';
+import { lastMessageOf } from './news';
 import { noteControls } from './noteControls';
 
 export interface NotificationPayload {
@@ -33,7 +34,7 @@ function faceOf({ raw, reading, app }: Note, exposure: Exposure): Face {
     app,
     title: reading.title,
     text: reading.sender ? `${reading.sender}: ${reading.text}` : reading.text,
-    picture: raw.messages?.at(-1)?.senderPicture ?? raw.largeIcon ?? null,
+    picture: lastMessageOf(raw)?.senderPicture ?? raw.largeIcon ?? null,
   };
 }
 

@@ -1,5 +1,5 @@
 import { BODY_LIMIT } from '@/lib/text';
-import type { RawNotification } from '@/phone';
+import type { RawMessage, RawNotification } from '@/phone';
 
 const MOST_REMEMBERED = 500;
 
@@ -9,8 +9,13 @@ interface Content {
   timed: boolean;
 }
 
-function contentOf({ messages, title, text, bigText }: RawNotification): Content {
-  const last = Array.isArray(messages) ? messages.at(-1) : undefined;
+export function lastMessageOf({ messages }: RawNotification): RawMessage | undefined {
+  return Array.isArray(messages) ? messages.at(-1) : undefined;
+}
+
+function contentOf(raw: RawNotification): Content {
+  const { title, text, bigText } = raw;
+  const last = lastMessageOf(raw);
   // A chat's title is left out, since apps put the unread count in it.
   const parts = last ? [last.sender, last.text, last.at] : [title, text, bigText];
   return {

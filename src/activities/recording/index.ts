@@ -19,18 +19,23 @@ function trackRecording(
   return { raw, reading, app, startedAt: reading.startedAt ?? before?.startedAt ?? raw.postedAt };
 }
 
-function shown(app: string, startedAt: number): Omit<Activity<null>, 'id' | 'controls'> {
+function shown(
+  app: string,
+  startedAt: number,
+  paused: boolean,
+): Omit<Activity<null>, 'id' | 'controls'> {
   return {
     kind: 'recording',
     priority: 60,
     redDot: true,
+    still: paused,
     payload: null,
     wording: (now) => ({
       source: app,
       title: 'Recording screen',
-      value: formatElapsed(now - startedAt),
+      value: paused ? 'Paused' : formatElapsed(now - startedAt),
     }),
-    nextTickAt: (now) => nextBeat(startedAt, now),
+    nextTickAt: (now) => (paused ? null : nextBeat(startedAt, now)),
   };
 }
 
@@ -45,7 +50,7 @@ export const recording: ActivityModule<null> = {
     function activityOf({ raw, reading, app, startedAt }: Recording): Activity<null> {
       const actions = facts.screen.getState().locked ? [] : reading.others;
       const controls = ownControls(phone, raw.key, actions);
-      return { ...shown(app, startedAt), id: `recording:${raw.key}`, controls };
+      return { ...shown(app, startedAt, reading.paused), id: `recording:${raw.key}`, controls };
     }
 
     own(watch([live, facts.screen], () => publish(live.getState().map(activityOf))));
@@ -61,7 +66,7 @@ export const recording: ActivityModule<null> = {
   },
 
   preview: (now) => ({
-    ...shown('Recorder', now - 12 * SECOND),
+    ...shown('Recorder', now - 12 * SECOND, false),
     id: 'recording:preview',
     controls: inertControls({ 'action:0': 'Stop' }),
   }),
