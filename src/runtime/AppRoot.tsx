@@ -1,10 +1,13 @@
 import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
 import type { Runtime } from './index';
 import { RuntimeProvider } from './RuntimeProvider';
 import { HandedInsetsContext } from './useHandedInsets';
+
+void preventAutoHideAsync();
 
 const routes = require.context('../app', true, /\.tsx$/);
 

@@ -2,7 +2,7 @@ import { colord, extend } from 'colord';
 import a11y from 'colord/plugins/a11y';
 import { describe, expect, test } from 'vitest';
 
-import { groundOf, paletteOf, TONES } from './palette';
+import { groundOf, paletteOf, TONES, washOf } from './palette';
 
 extend([a11y]);
 
@@ -27,6 +27,7 @@ describe.each(['night', 'black', 'light'])('%s', (theme) => {
         for (const tone of TONES) expectReadable(palette[tone], surface);
         expectReadable(palette.text, over(palette.selected, surface));
       }
+      expectReadable(palette.muted, over(washOf(palette), page));
       for (const fill of [palette.accent, palette.good, palette.danger, palette.caution]) {
         expectReadable(palette.onFill, fill);
         for (const text of [fill, palette.text, palette.muted]) {

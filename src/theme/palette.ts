@@ -108,6 +108,11 @@ export function translucent(color: string, alpha: number): string {
   return colord(color).alpha(alpha).toRgbString();
 }
 
+/** The top of the onboarding's gradient. A brighter accent is laid on more thinly. */
+export function washOf({ accent, dark }: Palette): string {
+  return translucent(accent, dark ? 0.17 / colord(accent).brightness() : 0.22);
+}
+
 /** The ground of a banner or badge whose text or icon has this colour. */
 export function groundOf(color: string): string {
   return translucent(color, 0.1);

@@ -4,11 +4,11 @@ import { useStore } from 'zustand';
 
 import { PERMISSIONS } from '@/components/permissions/catalogue';
 import { useGranting } from '@/components/permissions/useGranting';
-import { Button, Icon, Row, type Action } from '@/components/ui';
+import { Button, Icon, LinkRow, Row, Text, type Action } from '@/components/ui';
 import { counted } from '@/lib/counted';
 import type { PermissionName } from '@/phone';
 import { useRuntime } from '@/runtime/useRuntime';
-import { SIZE } from '@/theme/tokens';
+import { SIZE, SPACE } from '@/theme/tokens';
 
 interface GrantRowProps {
   name: PermissionName;
@@ -27,29 +27,56 @@ export function GrantRow({ name, alone }: GrantRowProps): ReactNode {
   const done = granted[name] && proven;
   const found = name === 'appList' && appsFound ? ` · ${counted(appsFound, 'app')} found` : '';
   const state = done ? `Granted${found}` : 'Not granted yet';
+  const label = `Grant ${title}`;
+  const onPress = (): void => grant(name);
+  const tick = (
+    <Icon
+      name={done ? 'checkmark-circle' : 'ellipse-outline'}
+      tone={done ? 'good' : 'faint'}
+      size={22}
+    />
+  );
+
+  if (!alone) {
+    if (done) return <Row title={title} subtitle={state} leading={tick} />;
+    return (
+      <LinkRow {...{ label, title, onPress }} subtitle={purpose} leading={tick} verb="Grant" />
+    );
+  }
+
   const action: Action =
     name === 'accessibility'
       ? { label: `Agree and grant ${title}`, text: 'Agree and grant', onPress: agreeAndGrant }
-      : { label: `Grant ${title}`, text: 'Grant', onPress: () => grant(name) };
-
+      : { label, text: 'Grant', onPress };
   return (
-    <View aria-live="polite">
-      <Row
-        title={alone ? state : title}
-        subtitle={alone ? undefined : done ? state : purpose}
-        leading={
-          <Icon
-            name={done ? 'checkmark-circle' : 'ellipse-outline'}
-            tone={done ? 'good' : 'faint'}
-            size={22}
-          />
-        }
-        trailing={<View style={styles.slot}>{!done && <Button small {...action} />}</View>}
-      />
+    <View aria-live="polite" style={styles.row}>
+      <View style={styles.state}>
+        {tick}
+        <Text variant="label" font="regular" style={styles.words}>
+          {state}
+        </Text>
+      </View>
+      {!done && <Button small grow {...action} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  slot: { minHeight: SIZE.touch, maxWidth: '50%' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
+  // It outgrows the button by far, so the button fills a line only when it has one to itself.
+  state: {
+    flexGrow: 100,
+    flexShrink: 1,
+    minHeight: SIZE.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+  },
+  words: { flexShrink: 1 },
 });

@@ -2,42 +2,44 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { useLostPermissions } from '@/components/permissions/useLostPermissions';
-import { IconButton, useMayLoop, useScreenLayout } from '@/components/ui';
+import { IconButton, useEased, useMayLoop, useScreenLayout } from '@/components/ui';
 import { Floating } from '@/components/ui/Floating';
+import { IslandPreview } from '@/island/view/IslandPreview';
 import { useRuntime } from '@/runtime/useRuntime';
-import { DEFAULT_LOOK } from '@/stores/look';
-import { translucent } from '@/theme/palette';
+import { translucent, washOf } from '@/theme/palette';
 import { SPACE } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 
 import { Pager } from './Pager';
 import { PagerFooter } from './PagerFooter';
-import { firstPageFor, PAGES } from './pages';
+import { firstPageFor, PAGES, type Page } from './pages';
 import { PermissionPage } from './PermissionPage';
 
 const PICTURE_HEIGHT = 72;
-/** What the longest page and the footer need. Room beyond it goes above the picture. */
-const CONTENT_HEIGHT = 640;
 
 export function Onboarding(): ReactNode {
   const { stores } = useRuntime();
-  const { accent } = usePalette();
+  const look = useStore(stores.settings);
+  const wash = washOf(usePalette());
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const { short, fontScale } = useScreenLayout();
   const looping = useMayLoop();
+  const eased = useEased('transform', 'calm');
   const [returning] = useState(stores.setup.getState().finished);
   const [current, setCurrent] = useState(firstPageFor(useLostPermissions()));
 
-  const pictureTop = Math.max(
-    insets.top + SPACE.sm,
-    height - insets.bottom - CONTENT_HEIGHT * fontScale - PICTURE_HEIGHT,
-  );
-  const pageTop = short ? insets.top : pictureTop + PICTURE_HEIGHT;
-  const { picture } = PAGES[current] ?? PAGES[0];
+  const page = PAGES[current] ?? PAGES[0];
+
+  function pictureTop({ room }: Page): number {
+    const spare = height - insets.bottom - room * fontScale - PICTURE_HEIGHT;
+    return Math.max(insets.top + SPACE.sm, spare);
+  }
 
   function finish(): void {
     stores.setup.setState({ finished: true });
@@ -47,21 +49,30 @@ export function Onboarding(): ReactNode {
   return (
     <View style={styles.fill}>
       <LinearGradient
-        colors={[translucent(accent, 0.3), translucent(accent, 0)]}
+        colors={[wash, translucent(wash, 0)]}
+        locations={[0, 0.6]}
         start={{ x: 0.3, y: 0 }}
-        end={{ x: 0.55, y: 0.55 }}
+        end={{ x: 0.7, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.fill}>
         {!short && (
-          <View style={[styles.picture, { top: pictureTop }]}>
-            <></>
-          </View>
+          <Animated.View
+            style={[styles.picture, { transform: [{ translateY: pictureTop(page) }] }, eased]}
+          >
+            <IslandPreview look={look} kind={page.picture} state="compact" looping={looping} />
+          </Animated.View>
         )}
         <Pager current={current} onTurn={setCurrent}>
-          {PAGES.map((page) => (
-            <View key={page.title} style={[styles.fill, { paddingTop: pageTop }]}>
-              <PermissionPage page={page} />
+          {PAGES.map((each) => (
+            <View
+              key={each.title}
+              style={[
+                styles.fill,
+                { paddingTop: short ? insets.top : pictureTop(each) + PICTURE_HEIGHT },
+              ]}
+            >
+              <PermissionPage page={each} />
             </View>
           ))}
         </Pager>

@@ -9,6 +9,8 @@ export interface Page {
   icon: IconName;
   /** What the island above the page shows. */
   picture: ActivityKind;
+  /** The height that it takes, footer included. What the screen has to spare goes above it. */
+  room: number;
   asks: [PermissionName, ...PermissionName[]];
 }
 
@@ -19,6 +21,7 @@ export const PAGES: [Page, ...Page[]] = [
       'Eyot turns your camera cutout into a live island. It needs to see which apps you have, so that you can choose the ones that appear there.',
     icon: 'apps-outline',
     picture: 'music',
+    room: 520,
     asks: ['appList'],
   },
   {
@@ -27,6 +30,7 @@ export const PAGES: [Page, ...Page[]] = [
       'The island floats above your home screen and whichever app is open. In the list that opens, choose Eyot and switch it on.',
     icon: 'layers-outline',
     picture: 'navigation',
+    room: 520,
     asks: ['overlay'],
   },
   {
@@ -35,6 +39,7 @@ export const PAGES: [Page, ...Page[]] = [
       'Eyot reads notifications to show messages, music, timers and directions. They stay in memory and never leave this phone.',
     icon: 'notifications-outline',
     picture: 'notifications',
+    room: 520,
     asks: ['notificationAccess'],
   },
   {
@@ -42,6 +47,7 @@ export const PAGES: [Page, ...Page[]] = [
     reason: DISCLOSURE_LEAD,
     icon: 'accessibility-outline',
     picture: 'recording',
+    room: 630,
     asks: ['accessibility'],
   },
   {
@@ -49,6 +55,7 @@ export const PAGES: [Page, ...Page[]] = [
     reason: 'The island works without these. You can grant them later from Home.',
     icon: 'sparkles-outline',
     picture: 'weather',
+    room: 660,
     asks: ['location', 'phone', 'contacts', 'bluetooth', 'postNotifications'],
   },
 ];

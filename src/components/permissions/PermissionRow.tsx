@@ -32,11 +32,7 @@ export function PermissionRow({ name }: { name: PermissionName }): ReactNode {
       subtitle={purpose}
       tone="danger"
       leading={<Icon name="alert-circle" tone="danger" />}
-      trailing={
-        <Text variant="strong" tone="accent">
-          Grant
-        </Text>
-      }
+      verb="Grant"
       onPress={() => grant(name)}
     />
   );

@@ -6,16 +6,17 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { ActivityKind } from '@/activities/registry';
 import { useMayLoop } from '@/components/ui';
 import { ScrolledContext } from '@/components/ui/ScreenFrame';
+import { IslandPreview } from '@/island/view/IslandPreview';
 import type { Look } from '@/stores/look';
 
 import { Wallpaper } from './Wallpaper';
 
-const HEIGHTS = { compact: 84, expanded: 210 };
+export const PREVIEW_HEIGHTS = { compact: 84, expanded: 215 };
 
 interface PreviewCardProps {
   look: Look;
   kind?: ActivityKind;
-  state?: keyof typeof HEIGHTS;
+  state?: keyof typeof PREVIEW_HEIGHTS;
   height?: number;
 }
 
@@ -24,7 +25,7 @@ export function PreviewCard({
   look,
   kind = 'music',
   state = 'compact',
-  height = HEIGHTS[state],
+  height = PREVIEW_HEIGHTS[state],
 }: PreviewCardProps): ReactNode {
   const focused = useIsFocused();
   const mayLoop = useMayLoop();
@@ -41,7 +42,7 @@ export function PreviewCard({
 
   return (
     <Wallpaper style={{ height }} onLayout={(event) => setTop(event.nativeEvent.layout.y)}>
-      {focused && <></>}
+      {focused && <IslandPreview {...{ look, kind, state }} looping={mayLoop && inView} />}
     </Wallpaper>
   );
 }

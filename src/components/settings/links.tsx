@@ -6,7 +6,7 @@ import { LinkRow } from '@/components/ui';
 import { counted } from '@/lib/counted';
 import { useRuntime } from '@/runtime/useRuntime';
 
-/** `from` names the screen that the row is on, for the way back. */
+/** Away from the Settings tab, a row has no icon and `from` names the way back. */
 type Origin = { from?: string };
 
 export function AppRulesLink(params: Origin): ReactNode {
@@ -14,7 +14,7 @@ export function AppRulesLink(params: Origin): ReactNode {
   const off = Object.values(rules).filter((rule) => !rule.showOnIsland).length;
   return (
     <LinkRow
-      icon="apps"
+      icon={params.from ? undefined : 'apps'}
       title="App rules"
       subtitle={off > 0 ? `${counted(off, 'app')} kept off the island` : 'Every app may appear'}
       onPress={() => router.navigate({ pathname: '/app-rules', params })}
@@ -26,7 +26,7 @@ export function HideListLink(params: Origin): ReactNode {
   const { length } = useStore(useRuntime().stores.hiddenApps).packages;
   return (
     <LinkRow
-      icon="eye-off"
+      icon={params.from ? undefined : 'eye-off'}
       title="Hide list"
       subtitle={length > 0 ? `Hidden in ${counted(length, 'app')}` : 'No full-screen apps chosen'}
       onPress={() => router.navigate({ pathname: '/hidden-apps', params })}
@@ -41,7 +41,7 @@ export function WeatherLink(params: Origin): ReactNode {
   const source = locationSource === 'device' ? 'Your location' : 'A set place';
   return (
     <LinkRow
-      icon="partly-sunny"
+      icon={params.from ? undefined : 'partly-sunny'}
       title="Weather settings"
       subtitle={
         place ? `${source} · °${units.toUpperCase()} · every ${refreshMin} min` : 'Set location'

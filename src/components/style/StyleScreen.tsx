@@ -1,14 +1,19 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { borderMoves, borderStyle } from '@/borders/catalogue';
-import { PreviewCard } from '@/components/preview/PreviewCard';
+import { PREVIEW_HEIGHTS, PreviewCard } from '@/components/preview/PreviewCard';
 import { ACCENT_NAMES, THEME_NAMES } from '@/components/theme/names';
-import { Card, LinkRow, Screen, Section } from '@/components/ui';
+import { Card, LinkRow, Screen, Section, Segmented } from '@/components/ui';
 import { useRuntime } from '@/runtime/useRuntime';
 import type { Look } from '@/stores/look';
 import { activePreset, isEdited, type Looks } from '@/stores/presetChanges';
+
+const STATES = [
+  { value: 'compact', label: 'Compact' },
+  { value: 'expanded', label: 'Expanded' },
+] as const;
 
 function describeBorder({ borderStyleId, borderSpeed, borderThicknessDp }: Look): string {
   const speed = borderMoves(borderStyleId) ? ` · ${borderSpeed.toFixed(1)}×` : '';
@@ -26,17 +31,19 @@ export function StyleScreen(): ReactNode {
   const look = useStore(stores.settings);
   const { presets } = useStore(stores.presets);
   const { theme, accent } = useStore(stores.theme);
+  const [state, setState] = useState<(typeof STATES)[number]['value']>('expanded');
 
   return (
     <Screen title="Style">
-      <PreviewCard look={look} />
+      <PreviewCard look={look} state={state} height={PREVIEW_HEIGHTS.expanded} />
+      <Segmented label="Preview" options={STATES} value={state} onChange={setState} />
       <Section title="Island">
         <Card divided>
           <LinkRow
             icon="resize"
             title="Appearance"
             subtitle={`${look.style === 'newer' ? 'Newer' : 'Older'} · ${look.widthDp} × ${look.heightDp} dp`}
-            onPress={() => router.navigate('./appearance')}
+            onPress={() => router.navigate('/appearance')}
           />
           <LinkRow
             icon="sparkles"

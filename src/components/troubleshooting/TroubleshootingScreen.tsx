@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Card, LinkRow, Screen, Section, Text, useSnackbar } from '@/components/ui';
+import { Card, LinkRow, Screen, Section, useSnackbar } from '@/components/ui';
 import { useRuntime } from '@/runtime/useRuntime';
 
 import { CrashReports } from './CrashReports';
@@ -32,11 +32,7 @@ export function TroubleshootingScreen(): ReactNode {
             icon="flask"
             title="Test the island"
             subtitle="Shows a sample notification on it"
-            trailing={
-              <Text variant="strong" tone="accent">
-                Test
-              </Text>
-            }
+            verb="Test"
             onPress={test}
           />
           <DoublePopUps />

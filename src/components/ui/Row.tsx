@@ -53,17 +53,30 @@ export function Row(row: RowProps): ReactNode {
 }
 
 type LinkRowProps = RowProps &
-  Pick<TappableProps, 'onPress' | 'disabled' | 'haptic'> & { label?: string; expanded?: boolean };
+  Pick<TappableProps, 'onPress' | 'disabled' | 'haptic'> & {
+    label?: string;
+    expanded?: boolean;
+    /** Says what a tap does, in place of the chevron. */
+    verb?: string;
+  };
 
 /** A row that is a button. It ends in a chevron unless `trailing` is given, or is null. */
 export function LinkRow({
   label,
   expanded,
+  verb,
   onPress,
   disabled,
   haptic,
   ...row
 }: LinkRowProps): ReactNode {
+  const trailing = verb ? (
+    <Text variant="strong" tone="accent">
+      {verb}
+    </Text>
+  ) : (
+    <Icon name="chevron-forward" tone="faint" size={18} />
+  );
   return (
     <Tappable
       label={label ?? (row.subtitle ? `${row.title}, ${row.subtitle}` : row.title)}
@@ -71,7 +84,7 @@ export function LinkRow({
       {...{ onPress, disabled, haptic }}
       style={styles.row}
     >
-      <RowContent trailing={<Icon name="chevron-forward" tone="faint" size={18} />} {...row} />
+      <RowContent trailing={trailing} {...row} />
     </Tappable>
   );
 }
