@@ -1,0 +1,1 @@
+export { BordersScreen as default } from '@/components/borders/BordersScreen';
