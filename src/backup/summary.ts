@@ -7,25 +7,24 @@ const MOST_RENAMES_TOLD = 3;
 
 export type BackupPart = 'look' | 'modules' | 'theme' | 'weather' | 'presets' | 'rules' | 'hidden';
 
+function capitalised(word: string): string {
+  return word.charAt(0).toUpperCase() + word.slice(1);
+}
+
 /** A line about each part of a backup. */
 export function summarise(backup: Backup): Record<BackupPart, string> {
-  const { settings, theme, weather } = backup;
+  const { settings, theme, weather, presets, hiddenApps } = backup;
   const switches = Object.values(backup.modules);
   const appsOff = Object.values(backup.appRules).filter((rule) => !rule.showOnIsland);
-  const lines = {
-    look: `${settings.style} style, ${settings.widthDp} × ${settings.heightDp} dp, island ${settings.enabled ? 'on' : 'off'}`,
-    theme: `${theme.theme}, ${theme.accent} accent`,
-    weather: `${weather.locationSource} location, every ${weather.refreshMin} min`,
-  };
-  const sentence = (line: string): string => line.charAt(0).toUpperCase() + line.slice(1);
+  const size = `${settings.widthDp} × ${settings.heightDp} dp`;
   return {
-    look: sentence(lines.look),
+    look: `${capitalised(settings.style)} style, ${size}, island ${settings.enabled ? 'on' : 'off'}`,
     modules: `${switches.filter(Boolean).length} of ${switches.length} on`,
-    theme: sentence(lines.theme),
-    weather: sentence(lines.weather),
-    presets: counted(backup.presets.length, 'preset'),
-    rules: `${counted(appsOff.length, 'app')} off`,
-    hidden: counted(backup.hiddenApps.length, 'app'),
+    theme: `${capitalised(theme.theme)}, ${theme.accent} accent`,
+    weather: `${capitalised(weather.locationSource)} location, every ${weather.refreshMin} min`,
+    presets: presets.length > 0 ? counted(presets.length, 'preset') : 'None',
+    rules: appsOff.length > 0 ? `${counted(appsOff.length, 'app')} off` : 'All apps on',
+    hidden: hiddenApps.length > 0 ? counted(hiddenApps.length, 'app') : 'Empty',
   };
 }
 

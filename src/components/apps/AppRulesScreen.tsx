@@ -33,7 +33,7 @@ export function AppRulesScreen(): ReactNode {
   return (
     <AppSwitchList
       title="App rules"
-      purpose="Only apps that are on show on the island. New apps start on."
+      purpose="Choose which apps show on the island. New ones start switched on."
       isOn={({ packageName }) => showsOnIsland(rules, packageName)}
       onSwitch={(app, on) => switchApps([app], on)}
       onSwitchAll={switchAll}

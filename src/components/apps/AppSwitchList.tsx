@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { searchApps, type ListedApp } from '@/apps/list';
 import { Button, EmptyState, ListScreen, SearchField, Text } from '@/components/ui';
 import type { InstalledApp } from '@/phone';
-import { SPACE } from '@/theme/tokens';
+import { SIZE, SPACE } from '@/theme/tokens';
 
 import { AppRow } from './AppRow';
 import { ListingState } from './ListingState';
@@ -52,17 +52,18 @@ export function AppSwitchList({
             <Text tone="muted" tabular style={styles.count}>
               {shown.length > 0 && `${onCount} of ${shown.length} on`}
             </Text>
-            {[true, false].map((on) => (
-              <Button
-                key={String(on)}
-                kind="quiet"
-                small
-                label={on ? 'All on' : 'All off'}
-                haptic="toggle"
-                disabled={onCount === (on ? shown.length : 0)}
-                onPress={() => onSwitchAll(shown, on)}
-              />
-            ))}
+            {shown.length > 0 &&
+              [true, false].map((on) => (
+                <Button
+                  key={String(on)}
+                  kind="quiet"
+                  small
+                  label={on ? 'All on' : 'All off'}
+                  haptic="toggle"
+                  disabled={onCount === (on ? shown.length : 0)}
+                  onPress={() => onSwitchAll(shown, on)}
+                />
+              ))}
           </View>
         </>
       }
@@ -102,6 +103,7 @@ export function AppSwitchList({
 
 const styles = StyleSheet.create({
   bulk: {
+    minHeight: SIZE.touch,
     flexDirection: 'row',
     alignItems: 'center',
     marginVertical: -SPACE.sm,

@@ -30,7 +30,7 @@ export function HiddenAppsScreen(): ReactNode {
   return (
     <AppSwitchList
       title="Hide list"
-      purpose="The island hides while an app that is on is in front. Good for games and video."
+      purpose="Switch an app on to hide the island while it is in front. Good for full-screen games and video."
       isOn={({ packageName }) => hidden.has(packageName)}
       onSwitch={(app, on) => switchApps([app], on)}
       onSwitchAll={switchAll}

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { EmptyState, ErrorState, LoadingState, useAttempt } from '@/components/ui';
-import { useRuntime } from '@/runtime/useRuntime';
+import { useGranting } from '@/components/permissions/useGranting';
+import { EmptyState, ErrorState, LoadingState } from '@/components/ui';
 
 import type { AppListing } from './useApps';
 
 /** Why the phone's apps are not listed, if they are not. */
 export function ListingState({ state, retry }: Omit<AppListing, 'apps'>): ReactNode {
-  const { permissions } = useRuntime().phone;
-  const attempt = useAttempt();
+  const { grant } = useGranting();
   if (state === 'ready') return null;
   if (state === 'loading') return <LoadingState label="Loading your apps" />;
   if (state === 'failed') {
@@ -28,8 +27,7 @@ export function ListingState({ state, retry }: Omit<AppListing, 'apps'>): ReactN
       action={{
         label: 'Grant access to the app list',
         text: 'Grant',
-        onPress: () =>
-          attempt(permissions.request('appList').then(retry), 'Couldn’t open the settings'),
+        onPress: () => grant('appList'),
       }}
     />
   );

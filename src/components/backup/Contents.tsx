@@ -5,7 +5,7 @@ import { Card, Row, type IconName } from '@/components/ui';
 
 const PARTS: { part: BackupPart; title: string; icon: IconName }[] = [
   { part: 'look', title: 'Look and behaviour', icon: 'options' },
-  { part: 'presets', title: 'Presets', icon: 'bookmarks' },
+  { part: 'presets', title: 'Presets', icon: 'bookmark' },
   { part: 'modules', title: 'Modules', icon: 'grid' },
   { part: 'rules', title: 'App rules', icon: 'apps' },
   { part: 'hidden', title: 'Hide list', icon: 'eye-off' },

@@ -2,8 +2,10 @@ import type { StoreName } from '@/stores';
 import type { SetAside } from '@/stores/saving';
 import type { SetAsideCause } from '@/stores/saving/slots';
 
+const MOST_NAMED = 3;
+
 const CONTENTS: Record<StoreName, string> = {
-  settings: 'look and behaviour',
+  settings: 'settings',
   modules: 'module switches',
   presets: 'presets',
   appRules: 'app rules',
@@ -16,16 +18,18 @@ const CONTENTS: Record<StoreName, string> = {
 };
 
 const CAUSES: Record<SetAsideCause, string> = {
-  unavailable: 'Would not open, and will be tried again at the next start',
-  unreadable: 'Damaged',
-  newer: 'Saved by a newer version of Eyot',
-  repaired: 'Damaged in part',
+  unavailable: 'This time, the phone would not open your',
+  unreadable: 'Eyot found damage in your',
+  newer: 'A newer version of Eyot saved your',
+  repaired: 'Eyot had to repair part of your',
 };
 
 export function setAsideMessage(setAside: SetAside<StoreName>[]): string {
   const sentences = Object.entries(CAUSES).flatMap(([cause, words]) => {
-    const names = setAside.filter((one) => one.cause === cause).map(({ name }) => CONTENTS[name]);
-    return names.length > 0 ? [`${words}: ${[...new Set(names)].join(', ')}.`] : [];
+    const affected = setAside.filter((one) => one.cause === cause);
+    const names = [...new Set(affected.map(({ name }) => CONTENTS[name]))];
+    if (names.length === 0) return [];
+    return [`${words} ${names.length > MOST_NAMED ? 'data' : names.join(' and your ')}.`];
   });
   return `${sentences.join(' ')} The original is set aside untouched, and defaults fill the gaps.`;
 }

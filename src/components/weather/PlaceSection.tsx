@@ -1,18 +1,19 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { Button, Card, ChoiceRow, Row, Section, useAttempt } from '@/components/ui';
+import { useGranting } from '@/components/permissions/useGranting';
+import { Button, Card, ChoiceRow, Row, Section } from '@/components/ui';
 import { useRuntime } from '@/runtime/useRuntime';
 
 import { PlaceForm } from './PlaceForm';
 import { placeInWords } from './wording';
 
 export function PlaceSection(): ReactNode {
-  const { phone, facts, stores } = useRuntime();
+  const { stores } = useRuntime();
   const { locationSource, manualPlace } = useStore(stores.weatherSettings);
-  const allowed = useStore(facts.access, ({ granted }) => granted.location);
   const lastFix = useStore(stores.weatherCache, ({ devicePlace }) => devicePlace);
-  const attempt = useAttempt();
+  const { grant, granted } = useGranting();
+  const allowed = granted.location;
   const followsDevice = locationSource === 'device';
   const position = allowed ? lastFix : null;
   const whyNoPosition = allowed ? 'No position yet' : 'Needs location access';
@@ -48,9 +49,7 @@ export function PlaceSection(): ReactNode {
                 small
                 label="Grant location access"
                 text="Grant"
-                onPress={() =>
-                  attempt(phone.permissions.request('location'), 'Couldn’t ask for location access')
-                }
+                onPress={() => grant('location')}
               />
             }
           />
