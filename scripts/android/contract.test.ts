@@ -70,8 +70,12 @@ describe('a difference planted in the Kotlin is found', () => {
     ['"groupSummary"', '"summary"', 'flags may be "groupSummary" only in TypeScript'],
     ['"ranked"', '"reranked"', 'NotificationEvent.type may be "ranked" only in TypeScript'],
     ['"hangUp"', '"hangup"', 'fireCallIntent, argument 2, may be "hangUp" only in TypeScript'],
+    ['("appInfo")', '("info")', 'openPage, argument 1, value info is only in Kotlin'],
+    ['at: Double? ->', 'at: Double ->', 'setDeadline, argument 1, may be null only in TypeScript'],
+    ['@Field val touchable:', '@Field val touches:', 'OverlayArea.touches is only in Kotlin'],
   ])('%s → %s', (right, wrong, complaint) => {
-    const sides = sidesOf('eyot-notifications', (source) => source.replace(right, wrong));
-    expect(differences(...sides).join('\n')).toContain(complaint);
+    const plant = (source) => source.replace(right, wrong);
+    const found = folders.flatMap((folder) => differences(...sidesOf(folder, plant)));
+    expect(found.join('\n')).toContain(complaint);
   });
 });

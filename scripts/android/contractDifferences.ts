@@ -34,7 +34,9 @@ export function differences(
     }
     const [sent, taken] = sender === 'Kotlin' ? [theirs, ours] : [ours, theirs];
     if (sent.nullable && !taken.nullable) found.add(`${place} may be null only in ${sender}`);
-    for (const word of ours.words ?? []) {
+    if (theirs.words) paired(`${place} value `, keyed(ours.words ?? []), keyed(theirs.words));
+    // Kotlin's plain strings and maps do not list their words, so each must at least be written.
+    for (const word of ours.words ?? (theirs.fields ? [] : Object.keys(ours.fields ?? {}))) {
       if (!kotlin.words.has(word)) found.add(`${place} may be "${word}" only in TypeScript`);
     }
     if (ours.item && theirs.item) compare(place, ours.item, theirs.item, sender);

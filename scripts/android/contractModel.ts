@@ -8,7 +8,7 @@ export interface Shape {
   /** An object's fields, and its name where it has one. */
   fields?: Record<string, Shape>;
   name?: string;
-  /** The values to which TypeScript narrows a string. */
+  /** The values to which a string is narrowed. */
   words?: string[];
 }
 
