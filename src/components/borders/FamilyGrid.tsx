@@ -27,11 +27,7 @@ export function FamilyGrid({ family, width, onChoose, ...thumbnails }: FamilyGri
   return (
     <View style={styles.family}>
       <Section title={FAMILY_NAMES[family]}>
-        <View
-          role="radiogroup"
-          aria-label={FAMILY_NAMES[family]}
-          style={[styles.grid, { height: grid.height }]}
-        >
+        <View role="radiogroup" aria-label={FAMILY_NAMES[family]} style={{ height: grid.height }}>
           {borders.map((border, index) => (
             <Cell
               key={index}
@@ -76,8 +72,6 @@ function Cell({ border, grid, index, chosen, onChoose }: CellProps): ReactNode {
 
 const useStyles = paletteStyles((palette) => ({
   family: { paddingTop: SPACE.md },
-  // The canvas does not mirror on a right-to-left phone, so neither may the cells.
-  grid: { direction: 'ltr' },
   cell: {
     position: 'absolute',
     paddingTop: STAGE_HEIGHT,

@@ -1,6 +1,6 @@
 import { Canvas, Picture, Skia } from '@shopify/react-native-skia';
 import { use, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import { useAnimatedReaction, useDerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -46,6 +46,7 @@ export function Thumbnails({ borders, grid, look, end, viewHeight }: ThumbnailsP
   );
   const time = useLoopTime(useMayLoop() && inView && borders.some(({ id }) => borderMoves(id)));
 
+  const mirrored = I18nManager.getConstants().isRTL;
   const ground = Skia.Color(look.bgColor);
   const frame = {
     outline: thumbnailOutline(look.cornersOn),
@@ -63,9 +64,10 @@ export function Thumbnails({ borders, grid, look, end, viewHeight }: ThumbnailsP
     const fill = Skia.Paint();
     fill.setColor(ground);
     borders.slice(from.get(), until.get()).forEach((style, index) => {
-      const { left, top } = cellCorner(grid, from.get() + index);
+      const { start, top } = cellCorner(grid, from.get() + index);
+      const centre = start + grid.cellWidth / 2;
       canvas.save();
-      canvas.translate(left + grid.cellWidth / 2, top + grid.pillCentreY);
+      canvas.translate(mirrored ? grid.width - centre : centre, top + grid.pillCentreY);
       canvas.scale(grid.pillScale, grid.pillScale);
       canvas.drawPath(pill, fill);
       paintBorder(Skia, canvas, { ...frame, style, timeMs: time.get() });

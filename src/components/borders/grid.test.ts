@@ -13,7 +13,7 @@ test.each([
   const grid = gridOf(18, width, fontScale);
   const last = cellCorner(grid, 17);
   expect(grid.columns).toBe(columns);
-  expect(last.left + grid.cellWidth).toBeCloseTo(width);
+  expect(last.start + grid.cellWidth).toBeCloseTo(width);
   expect(last.top + grid.cellHeight).toBe(grid.height);
 });
 

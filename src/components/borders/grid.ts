@@ -19,6 +19,7 @@ export interface Grid {
   rows: number;
   cellWidth: number;
   cellHeight: number;
+  width: number;
   height: number;
   pillScale: number;
   pillCentreY: number;
@@ -36,16 +37,17 @@ export function gridOf(cells: number, width: number, fontScale: number): Grid {
     rows,
     cellWidth,
     cellHeight,
+    width,
     height: rows * (cellHeight + GRID_GAP) - GRID_GAP,
     pillScale: Math.min(PILL.largestScale, cellWidth / PILL.widthWithGlow),
     pillCentreY: PILL.centreY,
   };
 }
 
-export function cellCorner(grid: Grid, index: number): { left: number; top: number } {
+export function cellCorner(grid: Grid, index: number): { start: number; top: number } {
   'worklet';
   return {
-    left: (index % grid.columns) * (grid.cellWidth + GRID_GAP),
+    start: (index % grid.columns) * (grid.cellWidth + GRID_GAP),
     top: Math.floor(index / grid.columns) * (grid.cellHeight + GRID_GAP),
   };
 }
