@@ -3,8 +3,8 @@ import { clockButtons } from './clock/buttons';
 import { isPaused, startOf } from './clock/face';
 import { nameOf } from './fields';
 import type { RecordingReading } from './reading';
-import type { Shape } from './shape';
-import { says } from './words';
+import type { Button, Shape } from './shape';
+import { says, saysOnly } from './words';
 
 /** Phone makers' recorders, which keep a notification only while they work. */
 const BUILT_IN_RECORDERS = [
@@ -28,6 +28,11 @@ function isOfScreen({ channel, packageName, lines }: Shape): boolean {
   return SCREEN_RECORDER_NAME.test(names) && !lines.some((line) => says(line, 'sound'));
 }
 
+function startsRecording({ name, label }: Button): boolean {
+  if (name.includes('stop') || says(label, 'dismiss')) return false;
+  return /\b(record|start rec\w*)$/.test(name) || saysOnly(label, 'recording');
+}
+
 export function readRecording(shape: Shape): RecordingReading | null {
   const { packageName, channel, ongoing, bar, endlessBar, ticker } = shape;
   // A recorder that shows a bar is saving or sending a file.
@@ -39,7 +44,8 @@ export function readRecording(shape: Shape): RecordingReading | null {
 
   // Other recorders also keep a notification while they wait to be started.
   const buttons = clockButtons(shape);
-  if (!(builtIn || ticker || buttons.dismiss || buttons.pause)) return null;
+  const waits = !ticker && !buttons.pause && shape.buttons.some(startsRecording);
+  if (waits || !(builtIn || ticker || buttons.dismiss || buttons.pause)) return null;
   return {
     kind: 'recording',
     paused: isPaused(shape, buttons),

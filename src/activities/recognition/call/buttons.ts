@@ -1,11 +1,13 @@
 import { EVIDENCE, labelEvidence, likeliest, nameEvidence } from '../buttons';
 import type { Button, Shape } from '../shape';
-import { says, saysOnly } from '../words';
+import { says, saysOnly, without } from '../words';
 
 const ANSWER_NAME = /\b(answer|accept|pick ?up)\b/;
 const HANDSET_DOWN_NAME = /\b(hang ?up|(call|phone) (end|down|cancel)|end ?call)\b/;
 const DECLINE_NAME = /\b(decline|reject|refuse)\b/;
-const HANDSET_NAME = /\b(call|phone)\b(?! (in|back|missed|made|paused|mute|hold|speaker))/;
+const HANDSET_NAME =
+  /(?<!add |hold )\b(call|phone)( (vd|theme|white|black|green|dp|fill|filled))*$/;
+const CAMERA_NAME = /\bvideo(cam)?\b(?! off)/;
 const SIDE_CONTROL_NAME = /\b(message|sms|chat|reply|mic|microphone|mute|speaker|volume)\b/;
 
 export interface CallButtons {
@@ -17,8 +19,8 @@ export interface CallButtons {
 function endLabelEvidence(button: Button): number {
   const { label } = button;
   // "Stop" ends the call and so does "End call", but "Stop sharing" does not.
-  const stops =
-    says(label, 'hangUp', 'dismiss') && saysOnly(label, 'hangUp', 'dismiss', 'call', 'filler');
+  const verb = without(label, 'call', 'callMedium', 'filler');
+  const stops = saysOnly(label, 'hangUp') || saysOnly(verb, 'hangUp', 'dismiss');
   if (!stops) return labelEvidence(button, 'decline');
   return says(label, 'hangUp', 'decline', 'call') ? EVIDENCE.wholeLabel : EVIDENCE.partOfLabel;
 }
@@ -33,14 +35,16 @@ function leaning(button: Button): number {
 
 export function callButtons(shape: Shape): CallButtons {
   const end = likeliest(shape, (button) => -leaning(button));
-  // A plain handset also stands for "call back", so it answers only a call that is known to ring.
-  const rings = end !== null && (shape.urgent || says(end.label, 'decline'));
-  const answer = likeliest(shape, (button) => {
-    const weight = leaning(button);
-    const hinted = (rings || weight > 0) && button !== end && HANDSET_NAME.test(button.name);
-    return weight + (hinted ? EVIDENCE.hint : 0);
-  });
-  return { answer, end };
+  // A plain handset also stands for "call back", so it answers only beside a way to refuse.
+  const isPair = shape.buttons.length === 2 && !shape.ticker;
+  const rings = end !== null && (shape.urgent || isPair || says(end.label, 'decline'));
+  const answerPictured = (icon: RegExp): Button | null =>
+    likeliest(shape, (button) => {
+      const weight = leaning(button);
+      const hinted = (rings || weight > 0) && button !== end && icon.test(button.name);
+      return weight + (hinted ? EVIDENCE.hint : 0);
+    });
+  return { answer: answerPictured(HANDSET_NAME) ?? answerPictured(CAMERA_NAME), end };
 }
 
 /** Whether the button could belong to nothing but a call, as "Disconnect" or "Cancel" could. */

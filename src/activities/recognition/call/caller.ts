@@ -1,6 +1,6 @@
 import { clockFaceIn, westernDigits } from '../figures';
 import type { Shape } from '../shape';
-import { fold, says, saysIn, saysOnly } from '../words';
+import { fold, says, saysIn, saysOnly, without } from '../words';
 
 const NAME_VIEW = /\b(name|caller|contact|title)\b/;
 const PHONE_NUMBER = /\+?\(?\d[\d ().-]{5,22}\d/;
@@ -20,6 +20,10 @@ export function isCallPhrase(line: string, app: string): boolean {
   );
 }
 
+function unexplained(line: string): number {
+  return without(line, 'incoming', 'call', 'callStatus', 'callMedium', 'filler').length;
+}
+
 /** The title, or the text where the title is only a phrase about a call. */
 export function callerOf({ title, text, app, viewTexts, lines }: Shape, locale: string): string {
   const isStatus = (line: string): boolean =>
@@ -32,8 +36,11 @@ export function callerOf({ title, text, app, viewTexts, lines }: Shape, locale: 
     const named = viewTexts.filter(({ name }) => NAME_VIEW.test(name)).map((each) => each.text);
     return [...named, ...lines].find((line) => !isStatus(line)) ?? '';
   }
-  if (!text || isStatus(text)) return title;
-  if (isStatus(title)) return text;
-  const textIsDetail = says(text, 'call', 'callStatus') || PHONE_NUMBER.test(text);
+  if (!text) return title;
+  // Of "Incoming call" and "Incoming call from Ada", the one that says more holds the name.
+  if (isStatus(title))
+    return !isStatus(text) || unexplained(text) > unexplained(title) ? text : title;
+  const textIsDetail =
+    isStatus(text) || says(text, 'call', 'callStatus') || PHONE_NUMBER.test(text);
   return saysIn(locale, title, 'call') && !textIsDetail ? text : title;
 }

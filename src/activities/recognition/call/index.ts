@@ -45,8 +45,13 @@ function stateOf(shape: Shape, { answer, end }: CallButtons, fromDialer: boolean
     return 'ringing';
   }
   const filedTwice = category === 'call' && CALL_CHANNEL.test(channel);
-  const live = end || ticker || worded || filedTwice || (LIVE_CHANNEL.test(channel) && !category);
-  return ongoing && live ? 'active' : null;
+  // With nobody on the line, it is the app's call service starting or stopping.
+  const namesSomeone =
+    shape.title === app
+      ? !says(shape.text, 'call') && shape.text !== ''
+      : lines.some((line) => !isCallPhrase(line, app));
+  const described = worded || filedTwice || (LIVE_CHANNEL.test(channel) && !category);
+  return ongoing && (end || ticker || (described && namesSomeone)) ? 'active' : null;
 }
 
 export function readCall(
@@ -60,13 +65,14 @@ export function readCall(
     return null;
   }
   const buttons = callButtons(shape);
-  const state = declared ?? stateOf(shape, buttons, shape.packageName === defaultDialer);
+  const fromDialer = shape.packageName === defaultDialer;
+  const state = declared ?? stateOf(shape, buttons, fromDialer);
   if (!state) return null;
 
   const rings = state === 'ringing';
   const answer = rings ? buttons.answer : null;
   const end = buttons.end?.ref ?? null;
-  const titleIsPerson = declared && title && !isCallPhrase(title, shape.app);
+  const titleIsPerson = (declared || fromDialer) && title && !isCallPhrase(title, shape.app);
   return {
     kind: 'call',
     state,

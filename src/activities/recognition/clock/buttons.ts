@@ -32,10 +32,13 @@ function addTimeEvidence(button: Button): number {
   return (worded ? EVIDENCE.wholeLabel : 0) + nameEvidence(button, ADD_NAME);
 }
 
-function resumeEvidence(button: Button): number {
-  // "Restart" is often "start" and one more word.
-  const worded = says(button.label, 'resume') && saysOnly(button.label, 'resume', 'timer');
-  return (worded ? EVIDENCE.wholeLabel : 0) + nameEvidence(button, RESUME_NAME);
+/** One more word makes "Restart" of "start", and in many languages "Start break" of "pause". */
+function toggle(shape: Shape, meaning: 'pause' | 'resume', name: RegExp): Button | null {
+  return likeliest(shape, (button) => {
+    const { label } = button;
+    const worded = says(label, meaning) && saysOnly(label, meaning, 'timer', 'recording', 'filler');
+    return (worded ? EVIDENCE.wholeLabel : 0) + nameEvidence(button, name);
+  });
 }
 
 export function clockButtons(shape: Shape): ClockButtons {
@@ -43,10 +46,7 @@ export function clockButtons(shape: Shape): ClockButtons {
     snooze: likeliest(shape, leaning),
     addTime: likeliest(shape, addTimeEvidence),
     dismiss: likeliest(shape, (button) => -leaning(button)),
-    pause: likeliest(
-      shape,
-      (each) => labelEvidence(each, 'pause') + nameEvidence(each, PAUSE_NAME),
-    ),
-    resume: likeliest(shape, resumeEvidence),
+    pause: toggle(shape, 'pause', PAUSE_NAME),
+    resume: toggle(shape, 'resume', RESUME_NAME),
   };
 }

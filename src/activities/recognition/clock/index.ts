@@ -1,11 +1,14 @@
 import { SECOND } from '@/lib/time';
 
 import { othersOf } from '../buttons';
+import { clockFaceIn } from '../figures';
 import type { AlarmReading, ReadingContext, StopwatchReading, TimerReading } from '../reading';
 import type { Shape } from '../shape';
 import { clockButtons, type ClockButtons } from './buttons';
 import { isPaused, startOf, timerLabel, writtenTime } from './face';
-import { isFromClock, isRinging, SLACK_MS, whatCounts, whatRings } from './signs';
+import { instrumentNamed, isFromClock, isRinging, SLACK_MS, whatCounts, whatRings } from './signs';
+
+const NOT_TIMEKEEPING = ['reminder', 'event', 'workout', 'promo'];
 
 function ringingAlarm(shape: Shape, buttons: ClockButtons): AlarmReading {
   const snooze = buttons.snooze ?? buttons.addTime;
@@ -52,7 +55,9 @@ function fullLength({ bar }: Shape, left: number | null): number | null {
 function countingTimer(shape: Shape, buttons: ClockButtons): TimerReading | null {
   const paused = isPaused(shape, buttons);
   const left = timeLeft(shape, paused);
-  if (left === null ? !buttons.pause && !paused : left < -SLACK_MS) return null;
+  // Without a time, it takes a timer's channel and its controls to tell it from a note about timers.
+  const surelyTimer = instrumentNamed(shape.channel) === 'timer' && (paused || buttons.pause);
+  if (left === null ? !surelyTimer : left < -SLACK_MS) return null;
   return {
     kind: 'timer',
     state: paused ? 'paused' : 'running',
@@ -78,15 +83,25 @@ function stopwatch(shape: Shape, buttons: ClockButtons): StopwatchReading {
   };
 }
 
-/** An app that is no clock may still ring like one, or keep a plain countdown. */
+/** An app that is not named like a clock may still ring like one, or keep a countdown. */
 function readOtherApp(shape: Shape): AlarmReading | TimerReading | null {
-  const { ongoing, urgent, ticker, bar, category } = shape;
-  const countsDown = ticker?.countDown && !bar;
-  if (!ongoing || !(urgent || countsDown)) return null;
-  if (category === 'reminder' || category === 'event') return null;
+  const { ongoing, urgent, ticker, bar, category, shortText } = shape;
+  if (!ongoing || NOT_TIMEKEEPING.includes(category)) return null;
   const buttons = clockButtons(shape);
-  if (countsDown) return countingTimer(shape, buttons);
-  return buttons.snooze && buttons.dismiss ? ringingAlarm(shape, buttons) : null;
+  if (urgent && buttons.snooze && buttons.dismiss) return ringingAlarm(shape, buttons);
+  const countsDown = ticker
+    ? ticker.countDown && (!bar || buttons.pause)
+    : (clockFaceIn(shortText) && isPaused(shape, buttons)) ||
+      (buttons.pause && /\p{Nd}/u.test(buttons.addTime?.label ?? ''));
+  return countsDown ? countingTimer(shape, buttons) : null;
+}
+
+/** Several clocks post a running timer without the ongoing flag. */
+function staysPosted(shape: Shape, { pause, resume }: ClockButtons): boolean {
+  const { ongoing, ticker, bar, template, buttons, flags } = shape;
+  if (ongoing || ticker || bar) return true;
+  if (template === 'DecoratedCustomViewStyle') return buttons.length > 0;
+  return Boolean(pause ?? resume) && !flags.includes('autoCancel') && writtenTime(shape) !== null;
 }
 
 export function readClock(
@@ -98,11 +113,7 @@ export function readClock(
   if (isRinging(shape, buttons)) {
     return (whatRings(shape, buttons) === 'timer' ? ringingTimer : ringingAlarm)(shape, buttons);
   }
-  // Several clocks post a running timer without the ongoing flag.
-  const { ongoing, ticker, bar, template } = shape;
-  const drawn = template === 'DecoratedCustomViewStyle' && shape.buttons.length > 0;
-  if (!(ongoing || ticker || bar || drawn || buttons.pause || buttons.resume)) return null;
-  const instrument = whatCounts(shape, buttons);
+  const instrument = staysPosted(shape, buttons) ? whatCounts(shape, buttons) : null;
   if (instrument === null) return null;
   return (instrument === 'timer' ? countingTimer : stopwatch)(shape, buttons);
 }

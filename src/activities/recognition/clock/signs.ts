@@ -17,7 +17,7 @@ const RINGING_CHANNEL = /\b(firing|fired|ring|ringing|expired|finished|alert)\b/
 const NOT_DUE_CHANNEL = /\b(upcoming|next|early|pre|missed|snooz\w+|reminders?|bedtime)\b/;
 
 /** The last instrument in a name, as in "simple alarm timer"; none for "alarms and timers". */
-function instrumentNamed(name: string): Instrument | null {
+export function instrumentNamed(name: string): Instrument | null {
   const last = name.match(INSTRUMENT_NAME)?.at(-1);
   if (!last || / and /.test(name)) return null;
   if (last === 'alarm') return last;
@@ -45,13 +45,24 @@ export function isRinging(shape: Shape, { snooze, dismiss, pause, resume }: Cloc
   if (shape.urgent) return true;
   if (NOT_DUE_CHANNEL.test(channel)) return false;
   if (RINGING_CHANNEL.test(channel) && (ongoing || (category === 'alarm' && dismiss))) return true;
-  if (!dismiss || resume || (pause && pause !== dismiss)) return false;
-  if (snooze) return ongoing && !mentions(shape, 'notDue');
-  if (!ongoing) return false;
-  if (mentions(shape, 'timesUp') || (writtenTime(shape) ?? 0) < 0) return true;
-  if (ticker) return ticker.countDown && ticker.running && ticker.zeroAt <= postedAt;
-  const isAlarm = category === 'alarm' && (instrumentNamed(channel) ?? 'alarm') === 'alarm';
-  return isAlarm && importance >= POPS_UP && !mentions(shape, 'notDue');
+  if (!ongoing || resume || (pause && pause !== dismiss)) return false;
+  if (ticker) return ticker.countDown && ticker.running && ticker.zeroAt <= postedAt && !!dismiss;
+  const named = instrumentNamed(channel);
+  const left = writtenTime(shape);
+  if (left !== null && (left < 0 || (left === 0 && named === 'timer' && shape.buttons.length > 0)))
+    return true;
+  if (!dismiss) return false;
+  if (mentions(shape, 'timesUp') || (named === 'timer' && says(dismiss.label, 'alarm')))
+    return true;
+
+  // A snoozed alarm is often ongoing too, with a button to dismiss it.
+  const signs = [
+    category === 'alarm' && named !== 'timer',
+    importance >= POPS_UP,
+    snooze,
+    snooze && shape.flags.includes('foregroundService'),
+  ];
+  return signs.filter(Boolean).length >= 2 && !mentions(shape, 'notDue');
 }
 
 export function whatRings(shape: Shape, { snooze, addTime, dismiss }: ClockButtons): Instrument {

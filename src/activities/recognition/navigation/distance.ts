@@ -7,6 +7,9 @@ export interface Distance {
   rest: string;
 }
 
+/** As in "8 Mile Road". */
+const ROAD_NAME = /^\d+ \p{Lu}\p{Ll}{2,} \p{Lu}/u;
+
 function anyOf(entries: string[]): string {
   return `(?:${entries.join('|').replace(/\./g, '\\.')})`;
 }
@@ -44,6 +47,8 @@ export function distanceIn(phrase: string): Distance | null {
   const after = phrase.slice(match.index + text.length);
   const head = before.replace(leadsIn, '');
   const ledIn = head !== before;
+
+  if (!ledIn && ROAD_NAME.test(text + after)) return null;
 
   if (fold(head) === '') {
     const tail = ledIn && after.startsWith(' ') ? after : after.replace(leadsOut, '');

@@ -13,6 +13,7 @@ export const bn: Partial<Vocabulary> = {
   decline: 'প্রত্যাখ্যান',
   hangUp: 'কল নামিয়ে রাখুন',
   call: 'কল',
+  incoming: 'ইনকামিং',
   screen: 'স্ক্রিন',
   recording: 'রেকর্ড*',
   units: 'মি, কিমি, মিটার',

@@ -13,6 +13,7 @@ export const cs: Partial<Vocabulary> = {
   decline: 'odmítnout',
   hangUp: 'zavěsit',
   call: '*hovor',
+  incoming: 'příchozí',
   screen: 'obrazovk*',
   recording: 'záznam, nahrávání',
 };

@@ -11,6 +11,7 @@ export const da: Partial<Vocabulary> = {
   decline: 'afvis',
   hangUp: 'læg på',
   call: '*opkald',
+  incoming: 'indgående',
   screen: 'skærm*',
   recording: 'optager',
   units: 'fod',

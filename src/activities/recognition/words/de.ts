@@ -14,7 +14,7 @@ export const de: Vocabulary = {
   notDue: 'anstehend*, bevorstehend*, nächste*, entgangen*, verpasst*, schlummern bis',
   until: 'bis, uhr',
   duration: 'minuten, std, stunde*, sek',
-  answer: 'annehmen, akzeptieren, antworten, abheben, beitreten',
+  answer: 'annehmen, akzeptieren, antworten, abheben, beitreten, beantworten',
   decline: 'ablehnen, abweisen',
   hangUp: 'auflegen, =verlassen',
   call: '*anruf, *gespräch, telefonat, sprachchat, ruft an',

@@ -2,14 +2,15 @@ import type { Vocabulary } from './vocabulary';
 
 export const el: Partial<Vocabulary> = {
   snooze: 'αναβολή',
-  dismiss: 'παράβλεψη, διακοπή, απόρριψη, τερματισμός',
+  dismiss: 'παράβλεψη, διακοπή, απόρριψη, τερματισμός, αποβολή, σταματήστε',
   pause: 'παύση',
-  resume: 'συνέχιση, εκκίνηση',
+  resume: 'συνέχιση, εκκίνηση, συνέχεια',
   timesUp: 'τελειώσει, έληξ*',
   duration: 'λεπτ*',
   answer: 'απάντηση, αποδοχή',
   decline: 'απόρριψη',
   call: '*κλήση*',
+  incoming: 'εισερχόμενη',
   screen: 'οθόνη*',
   recording: 'εγγραφή',
   units: 'μ, μ., χλμ, χλμ.',

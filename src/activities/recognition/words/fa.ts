@@ -1,7 +1,7 @@
 import type { Vocabulary } from './vocabulary';
 
 export const fa: Partial<Vocabulary> = {
-  snooze: 'تعویق, چرت',
+  snooze: 'تعویق, چرت, واپساندن',
   dismiss: 'رد کردن, توقف, ایست',
   pause: 'مکث, درنگ',
   resume: 'ازسرگیری, از سرگیری, ادامه, شروع',
@@ -10,9 +10,10 @@ export const fa: Partial<Vocabulary> = {
   stopwatch: 'کرونومتر',
   duration: 'دقیقه',
   answer: 'پاسخ, پذیرفتن',
-  decline: 'نپذیرفتن, رد کردن, رد تماس',
+  decline: 'نپذیرفتن, رد کردن, رد تماس, =رد',
   hangUp: 'قطع تماس',
   call: 'تماس',
+  incoming: 'ورودی',
   screen: 'صفحه',
   recording: 'ضبط',
   units: 'متر, کیلومتر',

@@ -12,7 +12,8 @@ export const fi: Partial<Vocabulary> = {
   answer: 'vastaa, hyväksy',
   decline: 'hylkää',
   hangUp: 'katkaise',
-  call: '*puhelu',
+  call: '*puhelu*',
+  incoming: 'saapuva',
   screen: 'näytön',
   recording: 'tallenn*',
 };

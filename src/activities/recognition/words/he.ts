@@ -2,7 +2,7 @@ import type { Vocabulary } from './vocabulary';
 
 export const he: Partial<Vocabulary> = {
   snooze: 'נודניק',
-  dismiss: 'עצור, עצירה, התעלמות, ביטול, סגירה, הפסק',
+  dismiss: 'עצור, עצירה, התעלמות, ביטול, סגירה, הפסק, עצירת',
   pause: 'השהה, השהיה',
   resume: 'המשך, התחל',
   timesUp: 'נגמר הזמן, הזמן עבר',
@@ -13,6 +13,7 @@ export const he: Partial<Vocabulary> = {
   decline: 'דחה, דחייה',
   hangUp: 'נתק, ניתוק',
   call: 'שיחה, שיחת',
+  incoming: 'נכנסת',
   screen: '*מסך',
   recording: 'מוקלט, הקלט*',
   units: 'מ׳, מ\', ק״מ, ק"מ, מטר, רגל, מייל',

@@ -9,9 +9,10 @@ export const hu: Partial<Vocabulary> = {
   timer: 'időzítő*',
   stopwatch: 'stopperóra',
   duration: 'perc',
-  answer: 'fogadás, elfogadás',
-  decline: 'elutasítás',
-  call: '*hívás',
+  answer: 'fogadás, elfogadás, elfogad',
+  decline: 'elutasítás, elutasít',
+  call: '*hívás*',
+  incoming: 'bejövő',
   screen: 'képernyő*',
   units: 'láb, mérföld',
 };

@@ -9,10 +9,17 @@ export const UNSPACED = '\\u0e00-\\u0e7f\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\
 const HAS_UNSPACED = new RegExp(`[${UNSPACED}]`);
 const UNSPACED_RUN = new RegExp(`[${UNSPACED}]+`, 'g');
 const OPTIONAL_MARKS = /[\u00ad\u0300-\u036f\u0640\u064b-\u065f\u093c]/g;
+const NOT_ASCII = /[^ -~]/;
 const NOT_LETTERS = /[^\p{L}\p{M}]+/gu;
 
 /** Only the letters, in lower case and without accents, with one space between words. */
 export function fold(text: string): string {
+  // Hermes normalises through Java, which plain ASCII can be spared.
+  if (!NOT_ASCII.test(text))
+    return text
+      .toLowerCase()
+      .replace(/[^a-z]+/g, ' ')
+      .trim();
   return text
     .normalize('NFKD')
     .replace(OPTIONAL_MARKS, '')
@@ -65,9 +72,13 @@ export function saysIn(locale: string, text: string, meaning: Meaning): boolean 
   return ` ${fold(text)} `.search(patternFor(meaning, language)) >= 0;
 }
 
+/** The text's folded words, less those for these meanings. */
+export function without(text: string, ...meanings: Meaning[]): string {
+  const words = ` ${fold(text)} `;
+  return meanings.reduce((left, meaning) => left.replace(patternFor(meaning), ''), words).trim();
+}
+
 /** Whether the text has words for these meanings and no other words. */
 export function saysOnly(text: string, ...meanings: Meaning[]): boolean {
-  const words = fold(text);
-  const rest = meanings.reduce((left, each) => left.replace(patternFor(each), ''), ` ${words} `);
-  return words !== '' && rest.trim() === '';
+  return fold(text) !== '' && without(text, ...meanings) === '';
 }

@@ -12,6 +12,7 @@ export const nb: Partial<Vocabulary> = {
   decline: 'avslå, avvis',
   hangUp: 'legg på',
   call: '*samtale, *anrop',
+  incoming: 'innkommende',
   screen: 'skjerm*',
   recording: 'spiller inn',
 };

@@ -13,6 +13,7 @@ export const th: Partial<Vocabulary> = {
   decline: 'ปฏิเสธ',
   hangUp: 'วางสาย',
   call: 'สายเรียกเข้า, โทร',
+  incoming: 'สายเรียกเข้า',
   screen: 'หน้าจอ',
   recording: 'บันทึก',
   units: 'ม., กม., เมตร, กิโลเมตร',

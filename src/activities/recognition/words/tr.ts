@@ -16,7 +16,7 @@ export const tr: Vocabulary = {
   answer: 'yanıtla, cevapla, kabul, katıl',
   decline: 'reddet',
   hangUp: 'telefonu kapat, =ayrıl',
-  call: 'çağrı*, arama, araması, aramayı, görüşme*, arıyor',
+  call: 'çağrı*, arama, araması, aramayı, görüşme*, arıyor, aramaya',
   incoming: 'gelen',
   callStatus: 'devam eden, giden, beklemede, çevriliyor, bağlanıyor',
   callMedium: 'sesli, görüntülü',

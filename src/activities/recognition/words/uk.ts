@@ -9,8 +9,9 @@ export const uk: Partial<Vocabulary> = {
   timesUp: 'час вийшов, час сплив',
   stopwatch: 'секундомір',
   duration: 'хв, год',
-  answer: 'відповісти, прийняти',
-  decline: 'відхилити',
+  answer: 'відповісти, прийняти, відповідь',
+  decline: 'відхилити, скинути',
   call: '*виклик, *дзвінок',
+  incoming: 'вхідний',
   screen: 'екран*',
 };

@@ -13,6 +13,7 @@ export const vi: Partial<Vocabulary> = {
   answer: 'trả lời, chấp nhận',
   decline: 'từ chối',
   call: 'cuộc gọi',
+  incoming: 'gọi đến',
   screen: 'màn hình',
   recording: 'ghi',
 };
