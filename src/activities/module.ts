@@ -32,5 +32,5 @@ export interface ActivityModule<Payload = unknown> {
   /** Each call of `publish` replaces all that the module offered before. */
   start(context: ModuleContext, publish: (activities: Activity<Payload>[]) => void): void;
   /** A neutral activity for previews. Its controls send nothing. */
-  preview(now: number): Activity<Payload>;
+  preview(now: number, uses24Hour?: boolean): Activity<Payload>;
 }

@@ -69,7 +69,7 @@ export function startIsland(context: ModuleContext): Island {
     showSample: (kind) =>
       queue.change(({ lineup, now }) => {
         const sample: Activity = {
-          ...ACTIVITY_MODULES[kind].preview(now),
+          ...ACTIVITY_MODULES[kind].preview(now, system.getState().uses24Hour),
           id: 'sample',
           edition: now,
           priority: SAMPLE_PRIORITY,

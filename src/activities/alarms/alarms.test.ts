@@ -15,7 +15,7 @@ beforeEach(async () => {
 
 it('counts a timer down, with a ring and its own buttons', async () => {
   const view = await play(runningTimer(), { wait: 4 * MINUTE + 300 });
-  expect(view.text).toBe('Clock · Pasta · 6:00');
+  expect(view.text).toBe('Clock · Pasta · Ends at 08:10 · 6:00');
   expect(front().progress(sim.clock.now())).toBeCloseTo(0.6);
   expect(front().nextTickAt(sim.clock.now())).toBe(sim.clock.now() + 700);
   expect(front().controls.map(({ label }) => label)).toEqual(['Pause', 'Add 1 min', 'Open']);

@@ -1,15 +1,15 @@
-import type { Activity, Control, Wording } from '@/island/activity';
+import type { Activity, Control } from '@/island/activity';
 import { watch } from '@/lib/readable';
-import { formatCountdown, formatElapsed, MINUTE, nextBeat } from '@/lib/time';
+import { MINUTE } from '@/lib/time';
 import type { Phone } from '@/phone';
 
 import { inertControls, openControl, ownControls } from '../controls';
 import { trackPosted } from '../feed';
 import type { ActivityModule } from '../module';
 import { rings, timeLeft, trackTimepiece, type ClockReading, type Timepiece } from './timepiece';
+import { nextTickOf, wordsOf } from './wording';
 
 const TIMER_STAYS_MS = MINUTE;
-const TIMER_STATUS = { running: undefined, paused: 'Paused', ringing: 'Time’s up' };
 const RINGING_LABELS = { snooze: 'Snooze', dismiss: 'Dismiss' };
 
 export interface AlarmPayload {
@@ -17,35 +17,9 @@ export interface AlarmPayload {
   paused: boolean;
 }
 
-function wordsOf(reading: ClockReading, now: number): Omit<Wording, 'source'> {
-  if (reading.kind === 'alarm') {
-    return { status: 'Ringing', title: reading.label || 'Alarm', detail: reading.detail };
-  }
-  if (reading.kind === 'timer') {
-    const left = timeLeft(reading, now);
-    const value = left === null ? undefined : formatCountdown(left);
-    return { status: TIMER_STATUS[reading.state], title: reading.label || 'Timer', value };
-  }
-  const { running, startedAt, elapsedMs } = reading;
-  const elapsed = running && startedAt !== null ? now - startedAt : elapsedMs;
-  const value = elapsed === null ? undefined : formatElapsed(elapsed);
-  return { status: running ? undefined : 'Paused', title: 'Stopwatch', value };
-}
-
-function nextTickOf(reading: ClockReading, now: number): number | null {
-  if (reading.kind === 'timer' && reading.state === 'running' && reading.endsAt !== null) {
-    return now < reading.endsAt ? nextBeat(reading.endsAt, now) : null;
-  }
-  if (reading.kind === 'stopwatch' && reading.running && reading.startedAt !== null) {
-    return nextBeat(reading.startedAt, now);
-  }
-  return null;
-}
-
 function shown(
-  app: string,
-  reading: ClockReading,
-  fullMs: number,
+  { app, reading, fullMs }: Pick<Timepiece, 'app' | 'reading' | 'fullMs'>,
+  uses24Hour: boolean,
 ): Omit<Activity<AlarmPayload>, 'id' | 'controls'> {
   const ringing = rings(reading);
   const paused =
@@ -58,7 +32,7 @@ function shown(
     demandsAttention: ringing,
     still: paused,
     payload: { type: reading.kind, paused },
-    wording: (now) => ({ source: app, ...wordsOf(reading, now) }),
+    wording: (now) => ({ source: app, ...wordsOf(reading, now, uses24Hour) }),
     nextTickAt: (now) => nextTickOf(reading, now),
     progress(now) {
       const left = reading.kind === 'timer' && !ringing ? timeLeft(reading, now) : null;
@@ -78,12 +52,16 @@ function controlsOf(phone: Phone, { raw, reading }: Timepiece): Control[] {
   return [...ownControls(phone, raw.key, reading.others), openControl(phone, raw), ...known];
 }
 
-function activityOf(phone: Phone, timepiece: Timepiece): Activity<AlarmPayload> {
-  const { raw, reading, app, ringingSince, fullMs } = timepiece;
+function activityOf(
+  phone: Phone,
+  timepiece: Timepiece,
+  uses24Hour: boolean,
+): Activity<AlarmPayload> {
+  const { raw, reading, ringingSince } = timepiece;
   const counts = reading.kind === 'timer' && reading.state !== 'paused';
   const endsAt = counts ? (reading.endsAt ?? ringingSince) : null;
   return {
-    ...shown(app, reading, fullMs),
+    ...shown(timepiece, uses24Hour),
     id: `alarm:${raw.key}`,
     ruledBy: raw.packageName,
     expiresAt: endsAt === null ? undefined : endsAt + TIMER_STAYS_MS,
@@ -95,12 +73,17 @@ export const alarms: ActivityModule<AlarmPayload> = {
   switchedBy: 'alarms',
   needs: 'notificationAccess',
 
-  start({ phone, feed, own }, publish) {
+  start({ phone, facts, feed, own }, publish) {
     const live = trackPosted(feed, trackTimepiece);
-    own(watch([live], () => publish(live.getState().map((each) => activityOf(phone, each)))));
+    own(
+      watch([live, facts.system], () => {
+        const { uses24Hour } = facts.system.getState();
+        publish(live.getState().map((each) => activityOf(phone, each, uses24Hour)));
+      }),
+    );
   },
 
-  preview(now) {
+  preview(now, uses24Hour = true) {
     const timer: ClockReading = {
       kind: 'timer',
       state: 'running',
@@ -113,7 +96,7 @@ export const alarms: ActivityModule<AlarmPayload> = {
       others: [],
     };
     return {
-      ...shown('Clock', timer, 10 * MINUTE),
+      ...shown({ app: 'Clock', reading: timer, fullMs: 10 * MINUTE }, uses24Hour),
       id: 'alarm:preview',
       controls: inertControls({ 'action:0': 'Pause', open: 'Open' }),
     };

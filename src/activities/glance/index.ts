@@ -91,12 +91,12 @@ export const glance: ActivityModule<GlancePayload> = {
     );
   },
 
-  preview: (now) =>
+  preview: (now, uses24Hour = true) =>
     shown({
       charge: firstCharge({ percent: 64, charging: false, plug: 'none' }, now),
       report: null,
       nextAlarmAt: now + 8 * HOUR,
-      uses24Hour: true,
+      uses24Hour,
       devices: [],
     }),
 };

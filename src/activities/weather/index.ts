@@ -65,11 +65,11 @@ export const weather: ActivityModule<WeatherPayload> = {
     );
   },
 
-  preview: (now) =>
+  preview: (now, uses24Hour = true) =>
     reported(
       reportOf(
         { temperatureC: 18, symbolCode: 'partlycloudy_day', fetchedAt: now },
-        { units: 'c', uses24Hour: true, stale: false },
+        { units: 'c', uses24Hour, stale: false },
       ),
     ),
 };
