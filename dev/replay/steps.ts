@@ -9,6 +9,8 @@ import { weatherSettingsSchema, type WeatherSettings } from '@/stores/weather';
 import type { RunningPhone } from '../phone/setUp';
 import type { Grants, PhoneState } from '../phone/state';
 
+type World = Omit<RunningPhone, 'restart'>;
+
 interface Track extends Partial<MediaSession> {
   sessionPackage: string;
   playing: boolean;
@@ -51,7 +53,7 @@ function sessionOf({ sessionPackage, playing, ...rest }: Track, now: number): Me
   };
 }
 
-function changeWorld(sim: RunningPhone, step: Step): void {
+function changeWorld(sim: World, step: Step): void {
   if (step.post) sim.post(step.post);
   if (step.remove !== undefined) sim.remove(step.remove);
   if (step.reconnect) sim.reconnect(step.reconnect);
@@ -70,7 +72,7 @@ function changeWorld(sim: RunningPhone, step: Step): void {
   step.refuse?.forEach(sim.refuse);
 }
 
-function choose({ runtime: { stores } }: RunningPhone, step: Step): void {
+function choose({ runtime: { stores } }: World, step: Step): void {
   if (step.settings) {
     stores.settings.setState((last) => settingsSchema.parse({ ...last, ...step.settings }));
     stores.weatherSettings.setState((last) =>
@@ -87,7 +89,7 @@ function choose({ runtime: { stores } }: RunningPhone, step: Step): void {
   if (step.hiddenApps) stores.hiddenApps.setState({ packages: step.hiddenApps });
 }
 
-async function touch({ runtime: { island } }: RunningPhone, step: Step): Promise<void> {
+async function touch({ runtime: { island } }: World, step: Step): Promise<void> {
   if (step.gesture) island.gesture(step.gesture);
   const { front, state } = island.scene.getState();
   if (!front || state === 'hidden') return;
@@ -103,7 +105,7 @@ async function touch({ runtime: { island } }: RunningPhone, step: Step): Promise
 }
 
 /** Settles once all that follows from the step has happened. */
-export async function takeStep(sim: RunningPhone, step: Step): Promise<void> {
+export async function takeStep(sim: World, step: Step): Promise<void> {
   changeWorld(sim, step);
   choose(sim, step);
   await touch(sim, step);
