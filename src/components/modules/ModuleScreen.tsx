@@ -21,8 +21,11 @@ export function ModuleScreen({ name }: { name: ModuleName }): ReactNode {
   const { needs } = ACTIVITY_MODULES[name];
 
   return (
-    <Screen title={title} parent="Home">
-      <PreviewCard look={look} kind={name} state="expanded" />
+    <Screen
+      title={title}
+      parent="Home"
+      lead={<PreviewCard look={look} kind={name} state="expanded" />}
+    >
       <Card>
         <SwitchRow icon={icon} title="Show on the island" subtitle={about} {...moduleSwitch} />
       </Card>

@@ -30,16 +30,21 @@ export function Onboarding(): ReactNode {
   const { height } = useWindowDimensions();
   const { short, fontScale } = useScreenLayout();
   const looping = useMayLoop();
-  const eased = useEased('transform', 'calm');
+  const eased = useEased(['transform', 'opacity'], 'calm');
   const [returning] = useState(stores.setup.getState().finished);
   const [current, setCurrent] = useState(firstPageFor(useLostPermissions()));
 
   const page = PAGES[current] ?? PAGES[0];
 
-  function pictureTop({ room }: Page): number {
-    const spare = height - insets.bottom - room * fontScale - PICTURE_HEIGHT;
-    return Math.max(insets.top + SPACE.sm, spare);
-  }
+  const spareAbove = ({ room }: Page): number => height - insets.bottom - room * fontScale;
+  // The words and the button come before the pictures.
+  const cramped = (each: Page): boolean => spareAbove(each) < insets.top;
+  const topOf = (each: Page): number =>
+    cramped(each) ? insets.top : Math.max(insets.top + PICTURE_HEIGHT, spareAbove(each));
+  const placed = {
+    opacity: cramped(page) ? 0 : 1,
+    transform: [{ translateY: topOf(page) - PICTURE_HEIGHT }],
+  };
 
   function finish(): void {
     stores.setup.setState({ finished: true });
@@ -57,22 +62,19 @@ export function Onboarding(): ReactNode {
       />
       <View style={styles.fill}>
         {!short && (
-          <Animated.View
-            style={[styles.picture, { transform: [{ translateY: pictureTop(page) }] }, eased]}
-          >
-            <IslandPreview look={look} kind={page.picture} state="compact" looping={looping} />
+          <Animated.View style={[styles.picture, placed, eased]}>
+            <IslandPreview
+              look={look}
+              kind={page.picture}
+              state="compact"
+              looping={looping && !cramped(page)}
+            />
           </Animated.View>
         )}
         <Pager current={current} onTurn={setCurrent}>
           {PAGES.map((each) => (
-            <View
-              key={each.title}
-              style={[
-                styles.fill,
-                { paddingTop: short ? insets.top : pictureTop(each) + PICTURE_HEIGHT },
-              ]}
-            >
-              <PermissionPage page={each} />
+            <View key={each.title} style={[styles.fill, { paddingTop: topOf(each) }]}>
+              <PermissionPage page={each} plain={cramped(each) && !short} />
             </View>
           ))}
         </Pager>

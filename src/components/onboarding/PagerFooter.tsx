@@ -19,35 +19,40 @@ interface PagerFooterProps {
 export function PagerFooter({ current, turnTo, onFinish }: PagerFooterProps): ReactNode {
   const { granted } = useGranting();
   const { bottom } = useSafeAreaInsets();
-  const { gutter, short } = useScreenLayout();
+  const { gutter, edge, short } = useScreenLayout();
   const last = current === PAGES.length - 1;
   const missing = NEEDED_TO_DRAW.filter((name) => !granted[name]);
   const hint = `To finish, allow ${listPermissions(missing)}`;
-  const gap = short ? SPACE.xs : SPACE.md;
+  const blocked = last && missing.length > 0;
 
   return (
-    <View style={{ paddingHorizontal: gutter, paddingTop: SPACE.xs, paddingBottom: bottom + gap }}>
-      {last && missing.length > 0 && (
-        <Tappable label={hint} onPress={() => turnTo(firstPageFor(missing))} style={styles.hint}>
-          <Text variant="caption" tone="caution" centred style={styles.hintWords}>
-            {hint}
-          </Text>
-          <Icon name="chevron-forward" tone="caution" size={14} />
-        </Tappable>
-      )}
-      <Dots current={current} count={PAGES.length} />
-      <View style={[styles.buttons, { marginTop: gap }]}>
+    <View
+      style={[
+        styles.footer,
+        short && styles.oneRow,
+        {
+          paddingHorizontal: short ? edge : gutter,
+          paddingBottom: bottom + (short ? SPACE.xs : SPACE.md),
+        },
+      ]}
+    >
+      <View style={short && styles.half}>
+        {blocked && (
+          <Tappable label={hint} onPress={() => turnTo(firstPageFor(missing))} style={styles.hint}>
+            <Text variant="caption" tone="caution" centred style={styles.hintWords}>
+              {hint}
+            </Text>
+            <Icon name="chevron-forward" tone="caution" size={14} />
+          </Tappable>
+        )}
+        {!(blocked && short) && <Dots current={current} count={PAGES.length} />}
+      </View>
+      <View style={[styles.buttons, short && styles.half]}>
         {current > 0 && (
           <Button kind="secondary" label="Back" onPress={() => turnTo(current - 1)} />
         )}
         {last ? (
-          <Button
-            grow
-            label="Finish"
-            haptic="confirm"
-            disabled={missing.length > 0}
-            onPress={onFinish}
-          />
+          <Button grow label="Finish" haptic="confirm" disabled={blocked} onPress={onFinish} />
         ) : (
           <Button grow label="Next" onPress={() => turnTo(current + 1)} />
         )}
@@ -57,6 +62,9 @@ export function PagerFooter({ current, turnTo, onFinish }: PagerFooterProps): Re
 }
 
 const styles = StyleSheet.create({
+  footer: { paddingTop: SPACE.sm, rowGap: SPACE.md, columnGap: SPACE.xl },
+  oneRow: { flexDirection: 'row', alignItems: 'center' },
+  half: { flex: 1 },
   hint: {
     minHeight: SIZE.touch,
     flexDirection: 'row',

@@ -10,7 +10,14 @@ import { SPACE } from '@/theme/tokens';
 import { GrantRow } from './GrantRow';
 import type { Page } from './pages';
 
-export function PermissionPage({ page: { title, reason, icon, asks } }: { page: Page }): ReactNode {
+interface PermissionPageProps {
+  page: Page;
+  /** Leaves the medallion out. */
+  plain: boolean;
+}
+
+export function PermissionPage({ page, plain }: PermissionPageProps): ReactNode {
+  const { title, reason, icon, asks } = page;
   const scroller = useRef<ScrollView>(null);
   const animated = !useReduceMotion();
   const { backFrom } = useGranting();
@@ -34,7 +41,7 @@ export function PermissionPage({ page: { title, reason, icon, asks } }: { page: 
       ]}
     >
       <View style={[styles.masthead, short && styles.half]}>
-        <Medallion name={icon} />
+        {!plain && <Medallion name={icon} />}
         <Text role="heading" variant="title" centred>
           {title}
         </Text>
@@ -62,7 +69,7 @@ export function PermissionPage({ page: { title, reason, icon, asks } }: { page: 
 const styles = StyleSheet.create({
   page: { gap: SPACE.xl, paddingVertical: SPACE.sm },
   sideBySide: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
-  half: { flex: 1 },
+  half: { flex: 1, paddingHorizontal: 0 },
   masthead: { alignItems: 'center', gap: SPACE.md, paddingHorizontal: SPACE.lg },
   cards: { gap: SPACE.md },
   disclosure: { padding: SPACE.lg, gap: SPACE.md },

@@ -34,8 +34,10 @@ export function StyleScreen(): ReactNode {
   const [state, setState] = useState<(typeof STATES)[number]['value']>('expanded');
 
   return (
-    <Screen title="Style">
-      <PreviewCard look={look} state={state} height={PREVIEW_HEIGHTS.expanded} />
+    <Screen
+      title="Style"
+      lead={<PreviewCard look={look} state={state} height={PREVIEW_HEIGHTS.expanded} />}
+    >
       <Segmented label="Preview" options={STATES} value={state} onChange={setState} />
       <Section title="Island">
         <Card divided>
@@ -49,13 +51,13 @@ export function StyleScreen(): ReactNode {
             icon="sparkles"
             title="Borders"
             subtitle={describeBorder(look)}
-            onPress={() => router.navigate('./borders')}
+            onPress={() => router.navigate('/borders')}
           />
           <LinkRow
             icon="bookmark"
             title="Presets"
             subtitle={describePresets({ look, presets, activePresetId: look.activePresetId })}
-            onPress={() => router.navigate('./presets')}
+            onPress={() => router.navigate('/presets')}
           />
         </Card>
       </Section>

@@ -5,19 +5,28 @@ import Animated from 'react-native-reanimated';
 import { SPACE } from '@/theme/tokens';
 
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
+import { useScreenLayout } from './useScreenLayout';
 
 // Wrapping a component loses its type parameter.
 const AnimatedList = Animated.createAnimatedComponent(FlashList) as typeof FlashList;
 
+interface ScreenProps extends FrameProps {
+  /** A picture that scrolls away with the content, but stands beside it in landscape. */
+  lead?: ReactNode;
+  children: ReactNode;
+}
+
 /** A screen whose children scroll in one column. */
-export function Screen({ children, ...frame }: FrameProps & { children: ReactNode }): ReactNode {
+export function Screen({ lead, children, ...frame }: ScreenProps): ReactNode {
+  const { short } = useScreenLayout();
   return (
-    <ScreenFrame {...frame}>
+    <ScreenFrame pinned={short && lead} {...frame}>
       {(scroller) => (
         <Animated.ScrollView
           {...scroller}
           contentContainerStyle={[scroller.contentContainerStyle, { gap: SPACE.md }]}
         >
+          {!short && lead}
           {children}
         </Animated.ScrollView>
       )}

@@ -52,7 +52,7 @@ export function ScreenFrame({
   const travel = bar.parent && !short ? titleHeight : 0;
   // The tab bar and the footer each clear the home bar themselves.
   const homeBar = bar.parent && !footer ? insets.bottom : 0;
-  const footerGap = short ? SPACE.xs : SPACE.md;
+  const footerGap = short ? SPACE.sm : SPACE.md;
 
   const scrolled = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler((event) => scrolled.set(event.contentOffset.y));
