@@ -12,7 +12,6 @@ import { Floating } from '@/components/ui/Floating';
 import { IslandPreview } from '@/island/view/IslandPreview';
 import { useRuntime } from '@/runtime/useRuntime';
 import { translucent, washOf } from '@/theme/palette';
-import { SPACE } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 
 import { Pager } from './Pager';

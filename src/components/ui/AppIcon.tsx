@@ -3,7 +3,7 @@ import { Image, StyleSheet } from 'react-native';
 
 import { appIconId } from '@/phone';
 import { usePicture } from '@/runtime/usePicture';
-import { SIZE } from '@/theme/tokens';
+import { RADIUS, SIZE } from '@/theme/tokens';
 
 import { IconWell } from './Icon';
 
@@ -13,4 +13,6 @@ export function AppIcon({ packageName }: { packageName: string }): ReactNode {
   return <Image aria-hidden source={{ uri }} fadeDuration={0} style={styles.icon} />;
 }
 
-const styles = StyleSheet.create({ icon: { width: SIZE.well, height: SIZE.well } });
+const styles = StyleSheet.create({
+  icon: { width: SIZE.well, height: SIZE.well, borderRadius: RADIUS.md },
+});

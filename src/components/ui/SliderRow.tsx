@@ -33,9 +33,11 @@ export function SliderRow({
   const palette = usePalette();
   const feel = useHaptics();
   const { min, max, step } = range;
+  // The slider takes a value of 0 for none at all, so its range is kept above that.
+  const shift = min > 0 ? 0 : 1 - min;
 
   function slideTo(position: number): void {
-    const next = snapToRange(position, range);
+    const next = snapToRange(position - shift, range);
     if (next === value) return;
     if ((max - min) / step <= MOST_TICKS) feel('select');
     onChange(next);
@@ -57,9 +59,9 @@ export function SliderRow({
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
+        value={value + shift}
+        minimumValue={min + shift}
+        maximumValue={max + shift}
         step={step}
         thumbSize={18}
         onValueChange={slideTo}
