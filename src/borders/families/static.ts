@@ -26,7 +26,11 @@ export const STATIC: Designs = [
   HAIRLINE,
   ['none', 'None', still('No border')],
   ['solid', 'Solid', still('A plain line', ribbon([OWN]))],
-  ['album', 'Album', inAlbumColor(still('A glowing line', ribbon([OWN], { glow: 0.4, spread: 0.7 })))],
+  [
+    'album',
+    'Album',
+    inAlbumColor(still('A glowing line', ribbon([OWN], { glow: 0.4, spread: 0.7 }))),
+  ],
   ['progress', 'Progress', inAlbumColor(still(FILLS, rail(OWN_PALE), ribbon([OWN], clockwise)))],
   [
     'dial',

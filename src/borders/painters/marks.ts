@@ -38,9 +38,8 @@ export const MARK_SHADER = shaderSource(
   `
 half4 main(float2 xy) {
   Place at = locate(xy);
-  float doublings = log2(max((frame.z + frame.w) / 256, 0.26));
-  float settled = count * exp2(floor(doublings));
-  float growth = smoothstep(0.4, 0.65, fract(doublings));
+  float2 dense = density();
+  float settled = count * dense.x, growth = dense.y;
   float pitch = at.lap / settled / (1 + growth);
 
   float place = (mix(at.along, at.sides / 2, mirror) - travel) * settled;

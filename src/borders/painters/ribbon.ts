@@ -18,7 +18,8 @@ export const RIBBON_SETTINGS = {
   hueFading: 0,
   /** The height of a regular wave, in haloes. */
   wave: 0,
-  waveCount: 6,
+  /** On the default pill; a multiple of 4. */
+  waveCount: 8,
   wavePhase: 0,
   /** How far an irregular stir moves the glow, the colour and the line. */
   flicker: 0,
@@ -33,11 +34,18 @@ export const RIBBON_SHADER = shaderSource(
   `
 half4 main(float2 xy) {
   Place at = locate(xy);
-  float4 sines = sin(TURN * (at.along * float4(float3(3, 5, 8) * stirCount, waveCount) +
-    float4(stirPhase * float3(1, -2, 3) + float3(0, 0.3, 0.7), -wavePhase)));
-  float stir = dot(sines.xyz, float3(0.45, 0.33, 0.22));
-  // Waves flatten on a small shape, where they would crowd into spikes.
-  float middle = outset() + (wave * sines.w + wobble * stir) * halo * saturate(at.lap / 300);
+  float middle = outset(), stir = 0;
+  if (wave > 0) {
+    float2 dense = density();
+    float2 waves = sin(TURN * (at.along * waveCount * dense.x * float2(1, 2) - wavePhase));
+    middle += wave * halo * mix(waves.x, waves.y, dense.y);
+  }
+  if (flicker + hueStir + wobble > 0) {
+    float3 phases = stirPhase * float3(1, -2, 3) + float3(0, 0.3, 0.7);
+    stir = dot(sin(TURN * (at.along * stirCount * float3(3, 5, 8) + phases)), float3(4, 3, 2) / 9);
+    // The line calms on a small shape, where it would crowd into spikes.
+    middle += wobble * halo * stir * saturate(at.lap / 300);
+  }
 
   float4 lights = float4(lightsRound, lightsSides, lightsAcross, lightsDown);
   float apart = at.lap / max(abs(lightsRound + 2 * lightsSides), 1);

@@ -93,6 +93,13 @@ Place locate(float2 xy) {
     hollow ? smoothstep(0.1, 0.7, (bend.x + p.y) / radius) : onSide ? 1 : edge);
 }
 
+// Patterns double each time the shape does: how many times the default pill's count it has
+// settled on, and how far it has grown towards twice that.
+float2 density() {
+  float doublings = log2(max((frame.z + frame.w) / 256, 0.26));
+  return float2(exp2(floor(doublings)), smoothstep(0.4, 0.65, fract(doublings)));
+}
+
 float outset() {
   return lift * thickness + offset * halo;
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { borderStyle } from '@/borders/catalogue';
@@ -15,12 +15,17 @@ import { FamilyGrid } from './FamilyGrid';
 import { useListPlacement } from './useListPlacement';
 import { describeStyle } from './wording';
 
+/** On a lower screen the sliders scroll away with the grid. */
+const HEIGHT_TO_PIN_SLIDERS = 760;
+
 type BorderChoice = Partial<Pick<Look, 'borderStyleId' | 'borderSpeed' | 'borderThicknessDp'>>;
 
 export function BordersScreen(): ReactNode {
   const { settings } = useRuntime().stores;
   const stored = useStore(settings);
   const saySaved = useSaySaved();
+  const { height, fontScale } = useWindowDimensions();
+  const roomy = height / fontScale >= HEIGHT_TO_PIN_SLIDERS;
   const [choice, setChoice] = useState<BorderChoice>({});
   const [{ width, viewHeight, ends }, list] = useListPlacement(FAMILIES);
 
@@ -35,6 +40,27 @@ export function BordersScreen(): ReactNode {
     setChoice({});
     saySaved(border.layers.length > 0 ? `${border.name} applied` : 'Border removed');
   }
+
+  const sliders = (
+    <Card style={styles.sliders}>
+      <SliderRow
+        label="Speed"
+        value={look.borderSpeed}
+        range={LOOK_RANGES.borderSpeed}
+        format={(speed) => `${speed.toFixed(1)}×`}
+        onChange={(borderSpeed) => choose({ borderSpeed })}
+        style={styles.slider}
+      />
+      <SliderRow
+        label="Thickness"
+        value={look.borderThicknessDp}
+        range={LOOK_RANGES.borderThicknessDp}
+        format={(thickness) => `${thickness} dp`}
+        onChange={(borderThicknessDp) => choose({ borderThicknessDp })}
+        style={styles.slider}
+      />
+    </Card>
+  );
 
   return (
     <>
@@ -51,28 +77,10 @@ export function BordersScreen(): ReactNode {
               </Text>
               {` · ${describeStyle(border)}`}
             </Text>
+            {roomy && sliders}
           </>
         }
-        ListHeaderComponent={
-          <Card style={styles.sliders}>
-            <SliderRow
-              label="Speed"
-              value={look.borderSpeed}
-              range={LOOK_RANGES.borderSpeed}
-              format={(speed) => `${speed.toFixed(1)}×`}
-              onChange={(borderSpeed) => choose({ borderSpeed })}
-              style={styles.slider}
-            />
-            <SliderRow
-              label="Thickness"
-              value={look.borderThicknessDp}
-              range={LOOK_RANGES.borderThicknessDp}
-              format={(thickness) => `${thickness} dp`}
-              onChange={(borderThicknessDp) => choose({ borderThicknessDp })}
-              style={styles.slider}
-            />
-          </Card>
-        }
+        ListHeaderComponent={roomy ? null : sliders}
         renderItem={({ item, index }) => (
           <FamilyGrid
             family={item}

@@ -11,6 +11,8 @@ import { cellCorner, gridOf, STAGE_HEIGHT, type Grid } from './grid';
 import { Thumbnails, type ThumbnailsProps } from './Thumbnails';
 import { describeStyle, FAMILY_NAMES } from './wording';
 
+const STAGE_INSET = 3;
+
 interface FamilyGridProps extends Omit<ThumbnailsProps, 'borders' | 'grid'> {
   family: Family;
   width: number;
@@ -63,6 +65,7 @@ function Cell({ border, grid, index, chosen, onChoose }: CellProps): ReactNode {
       onPress={() => onChoose(border.id)}
       style={[styles.cell, chosen && styles.chosen, cellCorner(grid, index), size]}
     >
+      <View style={styles.stage} />
       <Text variant="caption" tone={chosen ? 'text' : 'muted'} centred numberOfLines={1}>
         {border.name}
       </Text>
@@ -79,6 +82,17 @@ const useStyles = paletteStyles((palette) => ({
     borderWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.card,
+  },
+  // Pale borders would vanish on a light card.
+  stage: {
+    display: palette.dark ? 'none' : 'flex',
+    position: 'absolute',
+    top: STAGE_INSET,
+    left: STAGE_INSET,
+    right: STAGE_INSET,
+    height: STAGE_HEIGHT - 2 * STAGE_INSET,
+    borderRadius: RADIUS.sm,
+    backgroundColor: '#1c2438',
   },
   chosen: { borderColor: palette.accent, backgroundColor: palette.selected },
 }));

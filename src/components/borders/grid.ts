@@ -5,13 +5,13 @@ import { TYPE } from '@/theme/typography';
 
 export const GRID_GAP = SPACE.sm;
 /** The part of a cell above its name. */
-export const STAGE_HEIGHT = 50;
+export const STAGE_HEIGHT = 52;
 
 /** Each fills the rows of a family exactly. */
 const COLUMN_CHOICES = [6, 3, 2];
 /** What the longest name needs. */
 const NARROWEST_CELL = 82;
-const PILL = { width: 84, height: 28, widthWithGlow: 116, largestScale: 0.88, centreY: 28 };
+const PILL = { width: 84, height: 28, widthWithGlow: 116, largestScale: 0.88, centreY: 27 };
 
 /** One family's cells, shared by its buttons and by the canvas that lies over them. */
 export interface Grid {
@@ -31,7 +31,7 @@ export function gridOf(cells: number, width: number, fontScale: number): Grid {
   const columns = COLUMN_CHOICES.find((count) => widthWith(count) >= narrowest) ?? 1;
   const rows = Math.ceil(cells / columns);
   const cellWidth = widthWith(columns);
-  const cellHeight = STAGE_HEIGHT + Math.ceil(TYPE.caption.lineHeight * fontScale) + SPACE.md;
+  const cellHeight = STAGE_HEIGHT + Math.ceil(TYPE.caption.lineHeight * fontScale) + SPACE.sm;
   return {
     columns,
     rows,
