@@ -10,11 +10,16 @@ import { startReplay } from '../../dev/replay';
 import { MARKED_DAY, MARKED_NUMBER, MARKER } from '../../dev/replay/markedDay';
 import { createForecastClient } from '../../modules/eyot-forecast';
 
+const FORECAST_STEP = {
+  time: '2027-01-15T08:00:00Z',
+  data: { instant: { details: { air_temperature: 3 } } },
+};
+
 async function serveForecasts({ phone }) {
   const requests = [];
   const server = createServer(({ method, url, headers }, response) => {
     requests.push({ line: `${method} ${url}`, headers });
-    response.end();
+    response.end(JSON.stringify({ properties: { timeseries: [FORECAST_STEP] } }));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => void server.close());
@@ -40,8 +45,9 @@ it('lets nothing private reach storage, a backup, a crash report or the network'
   const writes = recordWrites(sim);
   const { runtime } = sim;
 
-  const { order } = await play(...MARKED_DAY);
-  expect(new Set(order).size).toBe(10);
+  await play(...MARKED_DAY);
+  await runtime.weather.refreshIfDue();
+  expect(new Set((await play({})).order).size).toBe(10);
   while ((await play({})).kind !== 'notifications') await play({ gesture: 'swipeLeft' });
   expect((await play({ reply: `${MARKER}-reply` })).sent).toContain(
     `reply message ${MARKER}-reply`,
