@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 
+import { sampleCases } from '../cases/samples';
 import { classifyCase } from './classifyCase';
 
 // A button, a distance or a percentage that a case does not name must not be found either.
@@ -14,13 +14,8 @@ const UNLESS_STATED = {
   progress: { percent: null },
 };
 
-function casesIn(file) {
-  const lines = readFileSync(new URL(`../cases/${file}`, import.meta.url), 'utf8').trim();
-  return lines.split('\n').map((line) => JSON.parse(line));
-}
-
 describe.each(['notifications.jsonl'])('%s', (file) => {
-  it.each(casesIn(file))('$id', (entry) => {
+  it.each(sampleCases(file))('$id', (entry) => {
     const { endsAt, ...stated } = JSON.parse(JSON.stringify(entry.expect).replace(/\s/g, ' '));
     const reading = classifyCase(entry);
     expect(reading).toMatchObject({ ...UNLESS_STATED[stated.kind], ...stated });
@@ -30,7 +25,7 @@ describe.each(['notifications.jsonl'])('%s', (file) => {
 
 describe('npm run classify', () => {
   it('answers every line in order, and ignores those that it cannot read', () => {
-    const [timer] = casesIn('notifications.jsonl');
+    const [timer] = sampleCases('notifications.jsonl');
     const input = ['{"cut', 'null', '{}', '{"notification":7}', JSON.stringify(timer)].join('\r\n');
     const run = spawnSync('npm', ['run', '-s', 'classify'], { input, encoding: 'utf8' });
     const kinds = run.stdout

@@ -1,7 +1,8 @@
 import { SECOND } from '@/lib/time';
 
 const DIGIT = /\p{Nd}/u;
-const SEPARATOR = /\s*[·•|・]\s*|\s[-–—](?:\s|$)/;
+const BULLET = /(?:^| )[·•|・](?: |$)/;
+const DASH = / [-–—](?: |$)/;
 const CLOCK_FACE = /(?:^|[^\d:])(\d{1,3}):([0-5]\d)(?::([0-5]\d))?(?![\d:])/;
 
 function valueOf(digit: string): string {
@@ -18,7 +19,7 @@ export function westernDigits(text: string): string {
 
 /** The parts of a line such as "350 m · Turn left". */
 export function partsOf(line: string): string[] {
-  return line.split(SEPARATOR).filter(Boolean);
+  return line.split(BULLET.test(line) ? BULLET : DASH).filter(Boolean);
 }
 
 /** The first m:ss or h:mm:ss in the text, in milliseconds; negative after a minus sign. */
@@ -29,4 +30,15 @@ export function clockFaceIn(text: string): number | null {
   const fields = match.slice(1).filter(Boolean);
   const seconds = fields.reduce((total, field) => total * 60 + Number(field), 0);
   return (/(^|\s)[-−]\d+:/.test(plain) ? -seconds : seconds) * SECOND;
+}
+
+export interface Amount {
+  count: number;
+  unit: string;
+}
+
+/** Each number that is followed by a word, as in "1 hr 5 min". */
+export function amountsIn(text: string): Amount[] {
+  const matches = [...westernDigits(text).matchAll(/(\d+) ?([\p{L}\p{M}]+)/gu)];
+  return matches.map(([, count, unit = '']) => ({ count: Number(count), unit }));
 }

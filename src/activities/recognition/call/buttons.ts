@@ -20,27 +20,42 @@ function endLabelEvidence(button: Button): number {
   const { label } = button;
   // "Stop" ends the call and so does "End call", but "Stop sharing" does not.
   const verb = without(label, 'call', 'callMedium', 'filler');
-  const stops = saysOnly(label, 'hangUp') || saysOnly(verb, 'hangUp', 'dismiss');
+  const stops = [label, verb].some((words) => saysOnly(words, 'hangUp', 'leave', 'dismiss'));
   if (!stops) return labelEvidence(button, 'decline');
   return says(label, 'hangUp', 'decline', 'call') ? EVIDENCE.wholeLabel : EVIDENCE.partOfLabel;
 }
 
+function labelLeaning(button: Button, locale: string): number {
+  const { label } = button;
+  const answers = labelEvidence(button, 'answer');
+  const ends = endLabelEvidence(button);
+  if (answers === EVIDENCE.wholeLabel && ends === EVIDENCE.wholeLabel) {
+    // The Arabic for "answer" is the Persian for "decline".
+    if (saysIn(locale, label, 'decline')) return -EVIDENCE.partOfLabel;
+    return saysIn(locale, label, 'answer') ? EVIDENCE.partOfLabel : 0;
+  }
+  const endsAnotherCall =
+    answers === EVIDENCE.partOfLabel && says(label, 'hangUp', 'leave', 'dismiss');
+  return endsAnotherCall ? 0 : answers - ends;
+}
+
 /** Above zero for a button that answers, below for one that ends the call. */
-function leaning(button: Button): number {
+function leaning(button: Button, locale: string): number {
   const answers = nameEvidence(button, ANSWER_NAME);
   const ends = nameEvidence(button, HANDSET_DOWN_NAME) || nameEvidence(button, DECLINE_NAME);
   if (!answers && !ends && SIDE_CONTROL_NAME.test(button.name)) return 0;
-  return answers + labelEvidence(button, 'answer') - ends - endLabelEvidence(button);
+  return answers - ends + labelLeaning(button, locale);
 }
 
-export function callButtons(shape: Shape): CallButtons {
-  const end = likeliest(shape, (button) => -leaning(button));
+export function callButtons(shape: Shape, locale: string): CallButtons {
+  const end = likeliest(shape, (button) => -leaning(button, locale));
   // A plain handset also stands for "call back", so it answers only beside a way to refuse.
-  const isPair = shape.buttons.length === 2 && !shape.ticker;
+  const underWay = shape.ticker !== null || shape.lines.some((line) => says(line, 'callStatus'));
+  const isPair = shape.ongoing && shape.buttons.length === 2 && !underWay;
   const rings = end !== null && (shape.urgent || isPair || says(end.label, 'decline'));
   const answerPictured = (icon: RegExp): Button | null =>
     likeliest(shape, (button) => {
-      const weight = leaning(button);
+      const weight = leaning(button, locale);
       const hinted = (rings || weight > 0) && button !== end && icon.test(button.name);
       return weight + (hinted ? EVIDENCE.hint : 0);
     });
@@ -49,5 +64,5 @@ export function callButtons(shape: Shape): CallButtons {
 
 /** Whether the button could belong to nothing but a call, as "Disconnect" or "Cancel" could. */
 export function endsOnlyCalls({ name, label }: Button): boolean {
-  return HANDSET_DOWN_NAME.test(name) || says(label, 'call');
+  return HANDSET_DOWN_NAME.test(name) || saysOnly(label, 'hangUp');
 }

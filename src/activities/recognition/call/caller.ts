@@ -38,9 +38,10 @@ export function callerOf({ title, text, app, viewTexts, lines }: Shape, locale: 
   }
   if (!text) return title;
   // Of "Incoming call" and "Incoming call from Ada", the one that says more holds the name.
-  if (isStatus(title))
-    return !isStatus(text) || unexplained(text) > unexplained(title) ? text : title;
-  const textIsDetail =
-    isStatus(text) || says(text, 'call', 'callStatus') || PHONE_NUMBER.test(text);
+  if (isStatus(title) || (says(title, 'call') && says(text, 'call'))) {
+    const isName = !isStatus(text) && !says(text, 'call');
+    return isName || unexplained(text) > unexplained(title) ? text : title;
+  }
+  const textIsDetail = isStatus(text) || says(text, 'callStatus') || PHONE_NUMBER.test(text);
   return saysIn(locale, title, 'call') && !textIsDetail ? text : title;
 }

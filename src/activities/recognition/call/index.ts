@@ -31,26 +31,32 @@ function stateOf(shape: Shape, { answer, end }: CallButtons, fromDialer: boolean
   const filedAsCall = category === 'call' || CALL_CHANNEL.test(channel) || fromDialer;
   const worded = lines.some((line) => isCallPhrase(line, app));
   const handset = end !== null && endsOnlyCalls(end);
+  const over = BESIDE_CALLS_CHANNEL.test(channel) || saysOfCall(shape, 'callOver');
 
+  if (category === 'missed_call' || (over && (!end || (!ongoing && !urgent)))) return null;
   if (answer && end) {
     return filedAsCall || handset || (worded && (ongoing || urgent)) ? 'ringing' : null;
   }
   if (!ongoing && !urgent) return null;
-  if (!end && (BESIDE_CALLS_CHANNEL.test(channel) || saysOfCall(shape, 'callOver'))) return null;
-  if (!filedAsCall) return ongoing && (handset || (worded && end && ticker)) ? 'active' : null;
+  if (!filedAsCall) {
+    // Several languages have one word for a call and for a connection, such as a VPN's.
+    const endsCall = end !== null && worded && (ticker !== null || says(end.label, 'call'));
+    return ongoing && (handset || endsCall) ? 'active' : null;
+  }
 
   const onlyHangsUp = end !== null && shape.buttons.length === 1 && says(end.label, 'hangUp');
   const announced = urgent && (category === 'call' || worded);
   if (answer || (!ticker && !onlyHangsUp && (announced || saysOfCall(shape, 'incoming')))) {
     return 'ringing';
   }
-  const filedTwice = category === 'call' && CALL_CHANNEL.test(channel);
+  const filedFirmly =
+    category === 'call' && (CALL_CHANNEL.test(channel) || shape.buttons.length > 0);
   // With nobody on the line, it is the app's call service starting or stopping.
   const namesSomeone =
     shape.title === app
       ? !says(shape.text, 'call') && shape.text !== ''
       : lines.some((line) => !isCallPhrase(line, app));
-  const described = worded || filedTwice || (LIVE_CHANNEL.test(channel) && !category);
+  const described = worded || filedFirmly || (LIVE_CHANNEL.test(channel) && !category);
   return ongoing && (end || ticker || (described && namesSomeone)) ? 'active' : null;
 }
 
@@ -64,7 +70,7 @@ export function readCall(
   if (!(declared || ongoing || urgent || category === 'call' || CALL_CHANNEL.test(channel))) {
     return null;
   }
-  const buttons = callButtons(shape);
+  const buttons = callButtons(shape, locale);
   const fromDialer = shape.packageName === defaultDialer;
   const state = declared ?? stateOf(shape, buttons, fromDialer);
   if (!state) return null;

@@ -28,7 +28,7 @@ function leaning(button: Button): number {
 
 function addTimeEvidence(button: Button): number {
   if (leaning(button) !== 0) return 0;
-  const worded = PLUS_A_NUMBER.test(button.label) || says(button.label, 'duration');
+  const worded = PLUS_A_NUMBER.test(button.label) || says(button.label, 'minutes');
   return (worded ? EVIDENCE.wholeLabel : 0) + nameEvidence(button, ADD_NAME);
 }
 

@@ -1,20 +1,32 @@
 import { cleanTitle } from '@/lib/text';
-import { SECOND } from '@/lib/time';
+import { MINUTE, SECOND } from '@/lib/time';
 
-import { clockFaceIn, partsOf, westernDigits } from '../figures';
+import { amountsIn, clockFaceIn, partsOf, westernDigits } from '../figures';
 import type { Shape } from '../shape';
 import { fold, says, saysOnly } from '../words';
 import type { ClockButtons } from './buttons';
+
+/** A part that is only a time such as "1h 4m 30s", or a bare count of seconds. */
+function spelledTime(part: string): number | null {
+  const digits = westernDigits(part);
+  if (/^[0-5]?\d$/.test(digits)) return Number(digits) * SECOND;
+  const amounts = amountsIn(part);
+  const last = amounts.at(-1)?.unit;
+  if (!last || fold(amounts.map(({ unit }) => unit).join(' ')) !== fold(part)) return null;
+  const inMinutes = fold(last) === 'm' || saysOnly(last, 'minutes');
+  if (!inMinutes && amounts.length === 1 && !saysOnly(last, 'seconds')) return null;
+  return (
+    amounts.reduce((total, { count }) => total * 60 + count, 0) * (inMinutes ? MINUTE : SECOND)
+  );
+}
 
 /** The time that the app has written out, in milliseconds. One that stands alone comes first. */
 export function writtenTime({ shortText, lines, subText }: Shape): number | null {
   const parts = [shortText, ...lines, subText].flatMap(partsOf);
   const alone = parts.filter((part) => fold(part) === '');
   const inWords = parts.filter((part) => !says(part, 'until'));
-  const face = [...alone, ...inWords].map(clockFaceIn).find((time) => time !== null);
-  if (face !== undefined) return face;
-  const seconds = alone.map(westernDigits).find((part) => /^[0-5]?\d$/.test(part));
-  return seconds === undefined ? null : Number(seconds) * SECOND;
+  const times = [...[...alone, ...inWords].map(clockFaceIn), ...parts.map(spelledTime)];
+  return times.find((time) => time !== null) ?? null;
 }
 
 export function isPaused({ ticker, lines }: Shape, { pause, resume }: ClockButtons): boolean {
@@ -35,7 +47,7 @@ export function timerLabel({ lines, app }: Shape): string {
   const isName = (part: string): boolean =>
     part !== app &&
     fold(part) !== '' &&
-    clockFaceIn(part) === null &&
+    (clockFaceIn(part) ?? spelledTime(part)) === null &&
     !saysOnly(part, 'timesUp', 'paused', 'timer');
   return cleanTitle(lines.flatMap(partsOf).find(isName));
 }

@@ -38,31 +38,53 @@ export function isFromClock({ category, channel, packageName }: Shape, apps: str
   );
 }
 
-export function isRinging(shape: Shape, { snooze, dismiss, pause, resume }: ClockButtons): boolean {
-  const { category, channel, ongoing, ticker, postedAt, importance } = shape;
-  const countsOn = ticker?.countDown && ticker.zeroAt > postedAt + SLACK_MS;
-  if (countsOn) return false;
-  if (shape.urgent) return true;
-  if (NOT_DUE_CHANNEL.test(channel)) return false;
-  if (RINGING_CHANNEL.test(channel) && (ongoing || (category === 'alarm' && dismiss))) return true;
-  if (!ongoing || resume || (pause && pause !== dismiss)) return false;
-  if (ticker) return ticker.countDown && ticker.running && ticker.zeroAt <= postedAt && !!dismiss;
-  const named = instrumentNamed(channel);
+function hasRunOut(shape: Shape, { dismiss, pause }: ClockButtons): boolean {
+  const { ticker, postedAt, channel, buttons } = shape;
+  if (ticker)
+    return (
+      dismiss !== null &&
+      ticker.countDown &&
+      ticker.running &&
+      (ticker.zeroAt <= postedAt || mentions(shape, 'timesUp'))
+    );
+  const ofTimer = instrumentNamed(channel) === 'timer';
   const left = writtenTime(shape);
-  if (left !== null && (left < 0 || (left === 0 && named === 'timer' && shape.buttons.length > 0)))
-    return true;
-  if (!dismiss) return false;
-  if (mentions(shape, 'timesUp') || (named === 'timer' && says(dismiss.label, 'alarm')))
-    return true;
+  if (left !== null && (left < 0 || (left === 0 && ofTimer && buttons.length > 0))) return true;
+  if (!dismiss || (pause && left)) return false;
+  return mentions(shape, 'timesUp') || (ofTimer && says(dismiss.label, 'alarm'));
+}
 
-  // A snoozed alarm is often ongoing too, with a button to dismiss it.
+/** A snoozed alarm is often ongoing too, with a button to dismiss it, so this takes two signs. */
+function soundsLikeAlarm(shape: Shape, { snooze, dismiss }: ClockButtons): boolean {
   const signs = [
-    category === 'alarm' && named !== 'timer',
-    importance >= POPS_UP,
+    shape.category === 'alarm' && instrumentNamed(shape.channel) !== 'timer',
+    shape.importance >= POPS_UP,
     snooze,
     snooze && shape.flags.includes('foregroundService'),
   ];
-  return signs.filter(Boolean).length >= 2 && !mentions(shape, 'notDue');
+  return (
+    dismiss !== null &&
+    !shape.ticker &&
+    signs.filter(Boolean).length >= 2 &&
+    !mentions(shape, 'notDue')
+  );
+}
+
+export function isRinging(shape: Shape, buttons: ClockButtons): boolean {
+  const { category, channel, ongoing, ticker, postedAt } = shape;
+  const { snooze, dismiss, pause, resume } = buttons;
+  if (ticker?.countDown && ticker.zeroAt > postedAt + SLACK_MS) return false;
+  // Some languages have one word for pause and for stop or snooze.
+  const pausable = pause !== null && pause !== dismiss && pause !== snooze;
+  if (pausable && (writtenTime(shape) ?? 0) > 0) return false;
+  if (shape.urgent) return category !== 'reminder' || dismiss !== null;
+
+  if (NOT_DUE_CHANNEL.test(channel)) return false;
+  if (RINGING_CHANNEL.test(channel) && (ongoing || (category === 'alarm' && dismiss))) return true;
+  const ofTimer = instrumentNamed(channel) === 'timer';
+  if (resume || pausable || (ofTimer && pause && pause === snooze)) return false;
+  if (ongoing) return hasRunOut(shape, buttons) || soundsLikeAlarm(shape, buttons);
+  return category === 'alarm' && ofTimer && dismiss !== null && hasRunOut(shape, buttons);
 }
 
 export function whatRings(shape: Shape, { snooze, addTime, dismiss }: ClockButtons): Instrument {
@@ -70,7 +92,8 @@ export function whatRings(shape: Shape, { snooze, addTime, dismiss }: ClockButto
   if (shape.ticker?.countDown || named === 'timer') return 'timer';
   // The owner may call an alarm anything, so its buttons speak before its title.
   if (snooze) return 'alarm';
-  if (addTime) return mentions(shape, 'alarm') && named === 'alarm' ? 'alarm' : 'timer';
+  // An alarm's "10 min" button snoozes, and it stands under a title and a time of day.
+  if (addTime && (!shape.title || (writtenTime(shape) ?? 1) <= 0)) return 'timer';
   const worded = mentions(shape, 'timer') || mentions(shape, 'timesUp');
   return worded || says(dismiss?.label ?? '', 'timer') ? 'timer' : 'alarm';
 }

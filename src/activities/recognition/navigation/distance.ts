@@ -1,4 +1,4 @@
-import { entriesFor, fold, says, UNSPACED } from '../words';
+import { entriesFor, fold, says, TIME_UNITS, UNSPACED } from '../words';
 
 export interface Distance {
   /** The number and its unit, as the app wrote them. */
@@ -8,7 +8,7 @@ export interface Distance {
 }
 
 /** As in "8 Mile Road". */
-const ROAD_NAME = /^\d+ \p{Lu}\p{Ll}{2,} \p{Lu}/u;
+export const ROAD_NAME = /^\d+ \p{Lu}\p{Ll}{2,} \p{Lu}/u;
 
 function anyOf(entries: string[]): string {
   return `(?:${entries.join('|').replace(/\./g, '\\.')})`;
@@ -34,7 +34,7 @@ function compile(): Record<'distance' | 'unlisted' | 'leadsIn' | 'leadsOut', Reg
 let patterns: ReturnType<typeof compile> | undefined;
 
 function trimmed(text: string): string {
-  return text.replace(/^[\s,.:，、،]+|[\s,:，、،]+$/g, '');
+  return text.replace(/^[\s,.:·•，、،]+|[\s,:，、،]+$/g, '');
 }
 
 /** The distance in "300 m", "In 300 m, turn left", "Turn left in 300 m" or "300米后左转". */
@@ -60,5 +60,5 @@ export function distanceIn(phrase: string): Distance | null {
 
 /** A number and one short word in another script: a distance in a unit that the table lacks. */
 export function looksLikeDistance(phrase: string): boolean {
-  return (patterns ??= compile()).unlisted.test(phrase) && !says(phrase, 'duration');
+  return (patterns ??= compile()).unlisted.test(phrase) && !says(phrase, ...TIME_UNITS);
 }

@@ -23,7 +23,7 @@ export function readNavigation(shape: Shape, raw: RawNotification): NavigationRe
   const ofTrip = shape.viewTexts.filter(({ name }) => TRIP_VIEW.test(name)).map(({ text }) => text);
   const lines = readLines(shape.lines.filter((line) => !ofTrip.includes(line)));
   const distanceText = first([...lines, readLine(shape.shortText)], 'distance');
-  if (!declared && !distanceText && !raw.largeIcon) return null;
+  if (!declared && !distanceText && !raw.largeIcon && ofTrip.length === 0) return null;
 
   if (!distanceText && !shape.text) {
     const [opening] = cleanBody(stringOf(raw.bigText)).split('\n');

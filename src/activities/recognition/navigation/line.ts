@@ -1,6 +1,6 @@
-import { clockFaceIn, partsOf } from '../figures';
+import { amountsIn, clockFaceIn, partsOf, type Amount } from '../figures';
 import { fold, saysOnly } from '../words';
-import { distanceIn, looksLikeDistance, type Distance } from './distance';
+import { distanceIn, looksLikeDistance, ROAD_NAME, type Distance } from './distance';
 
 /** What one line of a navigation notification says. */
 export interface Line {
@@ -11,11 +11,12 @@ export interface Line {
   trip: string;
 }
 
-const WORD_AFTER_NUMBER = /\p{Nd} ?[\p{L}\p{M}]+/gu;
-
 function isTripTime(part: string): boolean {
-  const amounts = part.match(WORD_AFTER_NUMBER) ?? [];
-  return clockFaceIn(part) !== null || amounts.some((amount) => saysOnly(amount, 'duration'));
+  // "Exit 4H" is no four hours.
+  const isDuration = ({ unit }: Amount): boolean =>
+    !/^[A-Z]$/.test(unit) && saysOnly(unit, 'hours', 'minutes');
+  const namesRoad = ROAD_NAME.test(part.replace(/^\D*/, ''));
+  return clockFaceIn(part) !== null || (!namesRoad && amountsIn(part).some(isDuration));
 }
 
 function readPart(part: string, index: number, parts: string[]): Distance {
@@ -40,7 +41,8 @@ export function readLine(line: string): Line {
   // Beside a time, a distance is the whole trip's, unless it and an instruction open the line.
   const opensWithTurn = words !== '' && !parts.slice(0, 2).some(isTripTime);
   if (trip && !opensWithTurn) return { distance: '', words: '', trip };
-  return { distance: read.find(({ text }) => text)?.text ?? '', words, trip };
+  const distance = read.find(({ text }) => text)?.text ?? '';
+  return { distance, words: distance || trip ? words : line, trip };
 }
 
 /** Where one line is the distance alone, a figure in another is part of a name or an instruction. */

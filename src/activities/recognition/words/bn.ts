@@ -8,7 +8,7 @@ export const bn: Partial<Vocabulary> = {
   timesUp: 'সময় শেষ',
   timer: 'টাইমার*',
   stopwatch: 'স্টপওয়াচ',
-  duration: 'মিনিট',
+  minutes: 'মিনিট',
   answer: 'উত্তর, স্বীকার',
   decline: 'প্রত্যাখ্যান',
   hangUp: 'কল নামিয়ে রাখুন',

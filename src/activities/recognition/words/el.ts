@@ -6,7 +6,7 @@ export const el: Partial<Vocabulary> = {
   pause: 'παύση',
   resume: 'συνέχιση, εκκίνηση, συνέχεια',
   timesUp: 'τελειώσει, έληξ*',
-  duration: 'λεπτ*',
+  minutes: 'λεπτ*',
   answer: 'απάντηση, αποδοχή',
   decline: 'απόρριψη',
   call: '*κλήση*',

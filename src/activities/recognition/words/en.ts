@@ -3,7 +3,7 @@ import type { Vocabulary } from './vocabulary';
 export const en: Vocabulary = {
   snooze: 'snooze, remind me later, =later',
   dismiss:
-    "dismiss, stop, turn off, switch off, cancel, close, =off, =end, =finish, =done, =ok, =exit, i'm up",
+    "dismiss, stop, turn off, switch off, cancel, close, =off, =finish, =done, =ok, =exit, i'm up, end",
   pause: 'pause',
   resume: 'resume, start, continue, play, unpause',
   paused: 'paused',
@@ -14,10 +14,13 @@ export const en: Vocabulary = {
   alarm: 'alarm, alarms',
   notDue: 'upcoming, next, missed, snoozed, snoozing, scheduled, set for',
   until: 'until, ends at, at, am, pm',
-  duration: 'min, mins, minute*, h, hr, hrs, hour*, sec, secs, second*',
+  hours: 'h, hr, hrs, hour*',
+  minutes: 'min, mins, minute*',
+  seconds: 's, sec, secs, second, seconds',
   answer: 'answer, accept, pick up, join',
   decline: 'decline, reject, refuse, deny',
-  hangUp: 'hang up, hangup, =leave, =disconnect',
+  hangUp: 'hang up, hangup, end call',
+  leave: 'leave, disconnect',
   call: 'call, calling, voice chat, video chat, live stream',
   incoming: 'incoming, is calling',
   callStatus:

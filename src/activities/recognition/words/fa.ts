@@ -8,7 +8,7 @@ export const fa: Partial<Vocabulary> = {
   timesUp: 'وقت تمام',
   timer: 'تایمر*',
   stopwatch: 'کرونومتر',
-  duration: 'دقیقه',
+  minutes: 'دقیقه',
   answer: 'پاسخ, پذیرفتن',
   decline: 'نپذیرفتن, رد کردن, رد تماس, =رد',
   hangUp: 'قطع تماس',

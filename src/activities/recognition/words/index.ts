@@ -6,6 +6,8 @@ export type { Meaning };
 /** Thai, Japanese, Chinese and Korean, where no space marks the end of a word. */
 export const UNSPACED = '\\u0e00-\\u0e7f\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af';
 
+export const TIME_UNITS: Meaning[] = ['hours', 'minutes', 'seconds'];
+
 const HAS_UNSPACED = new RegExp(`[${UNSPACED}]`);
 const UNSPACED_RUN = new RegExp(`[${UNSPACED}]+`, 'g');
 const OPTIONAL_MARKS = /[\u00ad\u0300-\u036f\u0640\u064b-\u065f\u093c]/g;

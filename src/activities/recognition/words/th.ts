@@ -8,7 +8,7 @@ export const th: Partial<Vocabulary> = {
   timesUp: 'หมดเวลา',
   timer: 'ตัวจับเวลา',
   stopwatch: 'นาฬิกาจับเวลา',
-  duration: 'นาที',
+  minutes: 'นาที',
   answer: 'รับสาย, ยอมรับ',
   decline: 'ปฏิเสธ',
   hangUp: 'วางสาย',

@@ -9,7 +9,7 @@ export const vi: Partial<Vocabulary> = {
   timesUp: 'hết giờ, hết thời gian',
   timer: 'hẹn giờ',
   stopwatch: 'bấm giờ',
-  duration: 'phút',
+  minutes: 'phút',
   answer: 'trả lời, chấp nhận',
   decline: 'từ chối',
   call: 'cuộc gọi',

@@ -18,11 +18,15 @@ export interface Vocabulary {
   notDue: string;
   /** Marks a time as a time of day. */
   until: string;
-  /** Units of time. */
-  duration: string;
+  hours: string;
+  minutes: string;
+  seconds: string;
   answer: string;
   decline: string;
+  /** Said of calls and nothing else. */
   hangUp: string;
+  /** Ends a call, but also a connection or a visit. */
+  leave: string;
   call: string;
   incoming: string;
   /** Said of a call that is being made, held or spoken on. */
