@@ -1,7 +1,7 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { NOW, read, sampleCases } from '../../../dev/cases/samples';
+import { read, sampleCases } from '../../../dev/cases/samples';
 
 const chat = {
   category: 'msg',

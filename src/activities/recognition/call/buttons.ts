@@ -1,6 +1,6 @@
 import { EVIDENCE, labelEvidence, likeliest, nameEvidence } from '../buttons';
 import type { Button, Shape } from '../shape';
-import { says, saysOnly, without } from '../words';
+import { says, saysIn, saysOnly, without } from '../words';
 
 const ANSWER_NAME = /\b(answer|accept|pick ?up)\b/;
 const HANDSET_DOWN_NAME = /\b(hang ?up|(call|phone) (end|down|cancel)|end ?call)\b/;

@@ -26,6 +26,13 @@ describe('a ringing call', () => {
     });
   });
 
+  it('lets the locale settle a word that answers in Arabic and declines in Persian', () => {
+    const call = { ...ringing, actions: labelled(['رد']) };
+    expect(read(call, 'ar-EG')).toMatchObject({ answer: 0, decline: null });
+    expect(read(call, 'fa-IR')).toMatchObject({ answer: null, decline: 0 });
+    expect(read(call, 'en-GB')).toMatchObject({ answer: null, decline: null });
+  });
+
   it('leaves buttons in an unknown language under their own labels', () => {
     expect(read({ ...ringing, actions: labelled(['Kataa', 'Jibu']) })).toMatchObject({
       state: 'ringing',

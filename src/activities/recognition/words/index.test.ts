@@ -15,7 +15,6 @@ describe('the table of words', () => {
   );
 
   it.each([
-    ['answer', 'decline'],
     ['answer', 'hangUp'],
     ['answer', 'leave'],
     ['answer', 'dismiss'],
@@ -24,6 +23,10 @@ describe('the table of words', () => {
   ])('has no label that means both %s and %s, in any two languages', (one, other) => {
     expect(entriesFor(one).filter((entry) => saysOnly(entry, other))).toEqual([]);
     expect(entriesFor(other).filter((entry) => saysOnly(entry, one))).toEqual([]);
+  });
+
+  it('has only one label that answers in one language and declines in another', () => {
+    expect(entriesFor('answer').filter((entry) => saysOnly(entry, 'decline'))).toEqual(['رد']);
   });
 
   it('matches whole words, whatever their case and accents', () => {
