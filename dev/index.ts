@@ -2,6 +2,8 @@ import '@expo/metro-runtime';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 
+import './parts/base.css';
+
 // One bundle serves two documents: the desk, which holds the phone, and the screen in its iframe.
 async function start(root: HTMLElement): Promise<void> {
   if (!window.frameElement) return (await import('./desk/start')).startDesk(root);

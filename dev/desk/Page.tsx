@@ -2,21 +2,35 @@ import type { ReactNode } from 'react';
 
 import { useBundledFonts } from '@/theme/useBundledFonts';
 
-import { useDesk } from '../parts/useDesk';
+import { CommandLog } from './CommandLog';
+import { EventsPanel } from './EventsPanel';
 import { Handset, ScreenFrame } from './Handset';
+import { Masthead } from './Masthead';
+import { FaultsPanel, PermissionsPanel, PhonePanel } from './PhonePanels';
 import './page.css';
 
 export function Page({ screenOnly }: { screenOnly: boolean }): ReactNode {
-  const desk = useDesk();
-  useBundledFonts();
+  const fontsReady = useBundledFonts();
   if (screenOnly) return <ScreenFrame />;
   return (
-    <div className="page">
+    <div className="sim page">
       <Handset />
-      <main>
-        <button onClick={desk.skipSetUp}>Skip set-up</button>
-        <button onClick={() => desk.openEyot()}>Open Eyot</button>
-      </main>
+      {fontsReady && (
+        <main className="desk">
+          <Masthead />
+          <div className="columns">
+            <div>
+              <EventsPanel />
+            </div>
+            <div>
+              <CommandLog />
+              <PhonePanel />
+              <PermissionsPanel />
+            </div>
+          </div>
+          <FaultsPanel />
+        </main>
+      )}
     </div>
   );
 }

@@ -2,6 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Runtime } from '@/runtime';
 
+import { startApps, type SimulatedApps } from '../apps';
+import { parseShapes } from '../apps/shapes';
+import { LOSS_NOTICE_KEY } from '../apps/system';
+import shapesUrl from '../cases/notifications.jsonl';
 import type { SimulatedPhone } from '../phone';
 import { settle } from '../phone/clocks';
 import { setUp } from '../phone/setUp';
@@ -18,11 +22,14 @@ export interface EyotProcess {
   drawn: boolean;
   /** A route that Eyot was asked to show and has not gone to yet. */
   link: string | null;
+  /** Goes back one of Eyot's screens, and says whether it could. Null until Eyot is opened. */
+  back: (() => boolean) | null;
 }
 
 /** The page's handle on the phone and on Eyot, for the desk, tests and scripts. */
 export interface Desk {
   sim: SimulatedPhone;
+  apps: SimulatedApps;
   process: StoreApi<EyotProcess>;
   /** Throws while Eyot is not running. */
   readonly runtime: Runtime;
@@ -42,23 +49,26 @@ declare global {
 
 export async function createDesk(options: PageOptions): Promise<Desk> {
   const sim = createBrowserPhone(options);
-  const dead = { id: null, runtime: null, drawn: false };
+  const apps = startApps(sim, parseShapes(await (await fetch(shapesUrl)).text()));
+  const dead = { id: null, runtime: null, drawn: false, back: null };
   const process = createStore<EyotProcess>(() => ({ ...dead, link: null }));
   let starts = 0;
 
   function wipe(): void {
     sim.disk.clear();
     sim.set({ watchedForLoss: [] });
+    sim.remove(LOSS_NOTICE_KEY);
   }
 
   function reinstall(): void {
     wipe();
-    sim.set({ granted: everyGrant(false), foreground: OWN_PACKAGE });
+    sim.grant(everyGrant(false));
+    desk.openEyot();
   }
 
   async function finishSetUp(): Promise<void> {
     await setUp(sim, ({ modules }) => options.weather && modules.setState({ weather: false }));
-    sim.set({ foreground: null });
+    apps.system.launch(null);
   }
 
   async function restart(meanwhile?: () => void | Promise<void>): Promise<void> {
@@ -74,6 +84,7 @@ export async function createDesk(options: PageOptions): Promise<Desk> {
 
   const desk: Desk = {
     sim,
+    apps,
     process,
     get runtime() {
       const { runtime } = process.getState();
@@ -82,13 +93,17 @@ export async function createDesk(options: PageOptions): Promise<Desk> {
     },
     openEyot(route) {
       process.setState({ link: route ?? null });
-      sim.set({ foreground: OWN_PACKAGE });
+      apps.system.launch(OWN_PACKAGE);
     },
     restart: () => restart(),
     clearData: () => restart(wipe),
     installAfresh: () => restart(reinstall),
     skipSetUp: () => restart(finishSetUp),
   };
+
+  apps.commands.subscribe((command) => {
+    if (command.type === 'open' && command.key === LOSS_NOTICE_KEY) desk.openEyot('/onboarding');
+  });
 
   if (options.start) reinstall();
   if (options.start === 'setUp') await finishSetUp();

@@ -1,12 +1,13 @@
 .page {
   display: flex;
+  justify-content: center;
   height: 100%;
 }
 .stand {
   display: grid;
   flex: none;
   place-items: center;
-  padding: 0 32px;
+  padding: 0 24px;
 }
 .handset {
   width: max-content;
@@ -29,4 +30,186 @@
   width: 100%;
   height: 100%;
   border: 0;
+}
+
+.desk {
+  display: grid;
+  flex: 1;
+  align-content: safe center;
+  gap: 12px;
+  min-width: 0;
+  max-width: 1120px;
+  padding: 18px 24px 20px 0;
+  overflow-y: auto;
+  font-size: 12px;
+}
+.masthead {
+  display: grid;
+  gap: 10px;
+}
+.masthead h1 {
+  min-width: max-content;
+  font-size: 22px;
+  letter-spacing: -0.4px;
+}
+.masthead h1 span {
+  margin-left: 4px;
+  color: var(--muted);
+  font: 14px var(--regular);
+  letter-spacing: 0;
+}
+.guide {
+  gap: 10px;
+  min-height: 42px;
+  padding: 6px 8px 6px 12px;
+  color: var(--muted);
+  font-size: 13px;
+}
+.guide b {
+  color: var(--text);
+}
+.guide .glyph,
+.group .glyph {
+  color: var(--accent);
+}
+.guide samp {
+  flex: none;
+  min-width: 84px;
+  padding: 4px 8px;
+  border-radius: 6px;
+  background: var(--well);
+  font: 11px var(--mono);
+  text-align: center;
+}
+.guide [data-lit='true'] {
+  color: var(--caution);
+}
+
+.columns {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 12px 16px;
+}
+.columns > div {
+  display: grid;
+  flex: 1 1 360px;
+  grid-template-columns: 100%;
+  gap: 12px;
+  min-width: 0;
+}
+.columns > :first-child {
+  flex-basis: 420px;
+  flex-grow: 3;
+}
+.panel {
+  display: flex;
+  flex-direction: column;
+  gap: 4px;
+}
+.panel h2 {
+  color: var(--faint);
+  font: 11px/20px var(--medium);
+  letter-spacing: 0.8px;
+  text-transform: uppercase;
+}
+.panel header .chip {
+  height: 20px;
+  padding: 0;
+  border: 0;
+  background: none;
+  color: var(--accent);
+}
+.card {
+  border: 1px solid var(--hairline);
+  border-radius: 10px;
+  background: var(--card);
+}
+.panel .card {
+  display: grid;
+  flex: 1;
+  grid-template-columns: 100%;
+}
+.panel .card > * {
+  padding: 7px 10px;
+}
+.panel .card > * + * {
+  border-top: 1px solid #829bcd17;
+}
+.group {
+  display: flex;
+  align-items: center;
+}
+.group h3 {
+  display: flex;
+  flex: none;
+  align-items: center;
+  gap: 7px;
+  width: 92px;
+  color: var(--muted);
+  font-family: var(--medium);
+}
+.chips {
+  display: flex;
+  flex: 1;
+  flex-wrap: wrap;
+  align-content: center;
+  align-items: center;
+  gap: 5px;
+  min-width: 0;
+}
+
+.chip,
+.choice {
+  display: flex;
+  align-items: center;
+  height: 26px;
+  border: 1px solid var(--hairline);
+  border-radius: 6px;
+  background: var(--raised);
+  font-family: var(--medium);
+  white-space: nowrap;
+}
+.chip {
+  gap: 6px;
+  padding: 0 8px;
+  transition:
+    background 160ms,
+    border-color 160ms;
+}
+.chip:enabled:hover {
+  border-color: #829bcd70;
+}
+.chip[aria-pressed]::before {
+  content: '';
+  width: 6px;
+  height: 6px;
+  border-radius: 3px;
+  background: #46526e;
+}
+.chip[aria-pressed='true'] {
+  border-color: #6c9bff70;
+  background: #6c9bff1f;
+}
+.chip[aria-pressed='true']::before {
+  background: var(--accent);
+}
+.chip.primary {
+  height: 28px;
+  padding: 0 14px;
+  background: var(--accent);
+  color: var(--page);
+  font-family: var(--semibold);
+}
+.choice {
+  padding: 2px;
+}
+.choice button {
+  height: 100%;
+  padding: 0 8px;
+  border-radius: 4px;
+  color: var(--muted);
+}
+.choice [aria-pressed='true'] {
+  background: #6c9bff33;
+  color: var(--text);
 }

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
 import type { Runtime } from '@/runtime';
@@ -11,15 +11,22 @@ interface EyotActivityProps extends Insets {
   starting: Promise<Runtime>;
 }
 
+function back(): boolean {
+  const possible = router.canGoBack();
+  if (possible) router.back();
+  return possible;
+}
+
 export function EyotActivity({ starting, top, right, bottom, left }: EyotActivityProps): ReactNode {
   const { process } = useDesk();
 
+  useEffect(() => process.setState({ back }), [process]);
   useEffect(
     () =>
       process.subscribe(({ link }) => {
         if (link === null) return;
         process.setState({ link: null });
-        router.navigate(link as Parameters<typeof router.navigate>[0]);
+        router.navigate(link as Href);
       }),
     [process],
   );

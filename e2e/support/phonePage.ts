@@ -31,6 +31,8 @@ export class PhonePage {
   /** Eyot's own screens. */
   readonly app: Locator;
   readonly island: Locator;
+  /** The home screen, the shade, Settings and the other apps. */
+  readonly system: Locator;
   readonly desk: Locator;
 
   constructor(readonly page: Page) {
@@ -38,6 +40,7 @@ export class PhonePage {
     this.screen = this.frame.contentFrame();
     this.app = this.screen.getByTestId('eyot-window');
     this.island = this.screen.getByTestId('overlay-window');
+    this.system = this.screen.getByTestId('system');
     this.desk = page.getByRole('main');
   }
 
