@@ -37,12 +37,12 @@ const PAINTERS: Record<string, (brush: Brush, name: string) => void> = {
     strokePath(brush, '#fff', 9, ARROWS[name] ?? '');
   },
   avatar(brush, name) {
-    const sum = [...name].reduce((total, letter) => total + letter.codePointAt(0)!, 0);
+    const hash = [...name].reduce((total, letter) => (total * 2 + letter.codePointAt(0)!) % 997, 0);
     const initials = name
       .match(/(?<=^|\s)\p{L}/gu)
       ?.slice(0, 2)
       .join('');
-    wash(brush, AVATAR_COLOURS[sum % AVATAR_COLOURS.length]!, { slant: SIDE });
+    wash(brush, AVATAR_COLOURS[hash % AVATAR_COLOURS.length]!, { slant: SIDE });
     stamp(brush, initials ?? glyph('person'), initials ? INITIALS_FONT : GLYPH_FONT);
   },
   app(brush, packageName) {

@@ -81,7 +81,7 @@ export function PermissionsPanel(): ReactNode {
         {PERMISSION_NAMES.map((name) => (
           <Toggle
             key={name}
-            label={PERMISSION_TITLES[name]}
+            label={name === 'overlay' ? 'Overlay' : PERMISSION_TITLES[name]}
             on={granted[name]}
             onChange={(on) => sim.grant({ [name]: on })}
           />

@@ -39,7 +39,7 @@
   gap: 12px;
   min-width: 0;
   max-width: 1120px;
-  padding: 18px 24px 20px 0;
+  padding: 12px 24px 12px 0;
   overflow-y: auto;
   font-size: 12px;
 }
@@ -92,14 +92,13 @@
 }
 .columns > div {
   display: grid;
-  flex: 1 1 360px;
+  flex: 1 1 400px;
   grid-template-columns: 100%;
   gap: 12px;
   min-width: 0;
 }
 .columns > :first-child {
-  flex-basis: 420px;
-  flex-grow: 3;
+  flex-basis: 410px;
 }
 .panel {
   display: flex;
@@ -130,7 +129,7 @@
   grid-template-columns: 100%;
 }
 .panel .card > * {
-  padding: 7px 10px;
+  padding: 5px 10px;
 }
 .panel .card > * + * {
   border-top: 1px solid #829bcd17;
@@ -212,4 +211,32 @@
 .choice [aria-pressed='true'] {
   background: #6c9bff33;
   color: var(--text);
+}
+
+.log {
+  display: flex;
+  flex-direction: column-reverse;
+  min-height: 62px;
+  overflow-y: auto;
+  contain: size;
+  font: 11px/16px var(--mono);
+  overflow-wrap: anywhere;
+  color: var(--muted);
+}
+.log p {
+  margin: auto;
+  font: 12px var(--regular);
+}
+.log li::before {
+  content: '› ';
+  color: var(--faint);
+}
+.log li:last-child {
+  color: var(--good);
+}
+
+@media (min-height: 800px) {
+  .panel .card > * {
+    padding-block: 8px;
+  }
 }

@@ -5,7 +5,9 @@ import type { PageOptions } from '../../dev/desk/options';
 import type { IslandState } from '../../src/island/scene';
 import type { Rect } from '../../src/phone';
 
-const LOADING = { timeout: 150_000 };
+/** A dev server bundles on the first request. */
+const BUNDLING = { timeout: 150_000 };
+const STARTING_MS = 60_000;
 const WAITING = { polling: 50 };
 const SWIPES = { left: [-110, 0], right: [110, 0], up: [0, -70], down: [0, 110] } as const;
 /** How far below a card's top edge a finger lands, so that it meets no control. */
@@ -31,6 +33,9 @@ export class PhonePage {
   /** Eyot's own screens. */
   readonly app: Locator;
   readonly island: Locator;
+  /** The island's compact and expanded faces. */
+  readonly pill: Locator;
+  readonly card: Locator;
   /** The home screen, the shade, Settings and the other apps. */
   readonly system: Locator;
   readonly desk: Locator;
@@ -40,19 +45,21 @@ export class PhonePage {
     this.screen = this.frame.contentFrame();
     this.app = this.screen.getByTestId('eyot-window');
     this.island = this.screen.getByTestId('overlay-window');
+    this.pill = this.island.getByTestId('island-compact');
+    this.card = this.island.getByTestId('island-expanded');
     this.system = this.screen.getByTestId('system');
     this.desk = page.getByRole('main');
   }
 
   /** Opens a phone that is set up and on its home screen, unless told otherwise. */
   async open(options: PageOptions = {}): Promise<void> {
-    await this.page.goto(`/?${new URLSearchParams({ start: 'setUp', ...options })}`, LOADING);
+    await this.page.goto(`/?${new URLSearchParams({ start: 'setUp', ...options })}`, BUNDLING);
     await this.ready();
   }
 
   async ready(): Promise<void> {
     await this.page.waitForFunction(() => window.desk?.process.getState().drawn, null, {
-      ...LOADING,
+      timeout: STARTING_MS,
       ...WAITING,
     });
   }
@@ -95,18 +102,30 @@ export class PhonePage {
     await this.desk.getByRole('button', { name, exact: true }).click();
   }
 
-  /** What the island has declared as taking touches, largest first. Waits until there is some. */
+  /** What the island has declared as taking touches, its bubble last, once it has grown to fit. */
   async touchable(): Promise<[Rect, ...Rect[]]> {
     const found = await this.page.waitForFunction(
       () => {
-        const touchable = window.desk.sim.window.getState().area?.touchable;
-        return touchable?.length ? touchable : null;
+        const { sim, runtime } = window.desk;
+        const touchable = sim.window.getState().area?.touchable ?? [];
+        const screen = document.querySelector('iframe')!.contentDocument!;
+        const face = `[data-testid="island-${runtime.island.scene.getState().state}"]`;
+        const box = screen
+          .querySelector(`[data-testid="island"]:has(${face})`)
+          ?.getBoundingClientRect();
+        const sides = ['x', 'y', 'width', 'height'] as const;
+        const [declared] = touchable;
+        return (
+          box &&
+          declared &&
+          sides.every((side) => Math.abs(box[side] - declared[side]) < 1) &&
+          touchable
+        );
       },
       null,
       WAITING,
     );
-    const rects = (await found.jsonValue()) as [Rect, ...Rect[]];
-    return rects.sort((a, b) => b.width * b.height - a.width * a.height);
+    return (await found.jsonValue()) as [Rect, ...Rect[]];
   }
 
   /** Where a point on the phone's screen lies on the page, however the phone is scaled. */

@@ -18,9 +18,11 @@ export function GameApp(): ReactNode {
   const [caught, setCaught] = useState(0);
   return (
     <div className="layer game">
-      {SKY.map((style, index) => (
-        <span key={index} style={style} />
-      ))}
+      <div className="sky">
+        {SKY.map((style, index) => (
+          <span key={index} style={style} />
+        ))}
+      </div>
       <button aria-label="Star" style={placeOf(caught, 20)} onClick={() => setCaught(caught + 1)}>
         <Glyph name="star" />
       </button>

@@ -117,7 +117,11 @@
     radial-gradient(140% 24% at 50% 100%, #150c33 99.4%, transparent),
     radial-gradient(120% 55% at 50% 90%, #d3509b, #53289b 50%, transparent), #130f3a;
 }
-.game span {
+.sky {
+  position: absolute;
+  inset: 0 0 30%;
+}
+.sky span {
   position: absolute;
   width: 2px;
   height: 2px;

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
 import { formatTimeOfDay, MINUTE } from '@/lib/time';
-import { usePalette } from '@/theme/usePalette';
+import { useRuntime } from '@/runtime/useRuntime';
 
 import { PACKAGES } from '../../apps/catalogue';
 import { Glyph } from '../../parts/Glyph';
@@ -16,10 +17,12 @@ export function SystemBars(): ReactNode {
   const { system } = desk.apps;
   const state = usePhoneState();
   const { shadeOpen } = useStore(system.state);
-  const palette = usePalette();
+  const { theme } = useStore(useRuntime().stores.theme);
+  const systemTheme = useColorScheme();
+  const light = (theme === 'system' ? systemTheme : theme) === 'light';
   const now = useNow(MINUTE);
   const { percent, charging } = state.battery;
-  const color = appOpen(state) && !shadeOpen ? palette.text : '#fff';
+  const color = light && appOpen(state) && !shadeOpen ? '#12141b' : '#fff';
   const fullScreen = state.foreground === PACKAGES.game && !state.locked && !shadeOpen;
 
   return (

@@ -54,10 +54,10 @@
 
 .wallpaper {
   --ground:
-    radial-gradient(130% 34% at 15% 100%, #241c50 99.6%, transparent) border-box,
-    radial-gradient(120% 44% at 100% 100%, #45306f 99.6%, transparent) border-box,
-    radial-gradient(circle at 66% 58%, #ffdcae 0 46px, #ffb68f55 47px, transparent 240px) border-box,
-    linear-gradient(170deg, #33477a, #5d4a86 34%, #b56c80 66%);
+    radial-gradient(170% 43% at 15% 100%, #241c50 99.6%, transparent) border-box,
+    radial-gradient(120% 52% at 100% 100%, #45306f 99.6%, transparent) border-box,
+    radial-gradient(circle at 66% 50%, #ffdcae 0 46px, #ffb68f55 47px, transparent 240px) border-box,
+    linear-gradient(170deg, #33477a, #5d4a86 30%, #b56c80 58%);
   color: #fff;
 }
 .time-and-date {
@@ -92,7 +92,7 @@
   margin-bottom: 24px;
 }
 .lock-screen .tile {
-  background: #14122bcc;
+  background: #1d1938;
 }
 .lock-screen > .round,
 .shade > .round {
