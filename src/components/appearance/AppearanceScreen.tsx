@@ -112,6 +112,7 @@ export function AppearanceScreen(): ReactNode {
       )}
       <Section
         title="Size and position"
+        note="The side margin is the gap between the expanded island and the screen’s edges."
         action={{ label: 'Fit to camera', haptic: 'select', onPress: fit }}
       >
         <Card>

@@ -47,7 +47,9 @@ export function PresetCard({
             <LookThumbnail look={look} {...THUMBNAIL} />
           </Wallpaper>
           <View style={styles.words}>
-            <Text variant="label">{name}</Text>
+            <Text variant="label" numberOfLines={2}>
+              {name}
+            </Text>
             <Text variant="caption" tone="muted">
               {summary}
             </Text>
