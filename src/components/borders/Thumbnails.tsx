@@ -1,20 +1,18 @@
 import { Canvas, Picture, Skia } from '@shopify/react-native-skia';
-import { use, useState, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { I18nManager, StyleSheet, View } from 'react-native';
-import { useAnimatedReaction, useDerivedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { useDerivedValue } from 'react-native-reanimated';
 
 import { borderMoves } from '@/borders/catalogue';
 import { outlinePath } from '@/borders/outline';
 import { paintBorder } from '@/borders/paintBorder';
 import type { BorderStyle } from '@/borders/style';
-import { useMayLoop } from '@/components/ui';
 import { ScrolledContext } from '@/components/ui/ScreenFrame';
-import { useLoopTime } from '@/island/motion/useLoopTime';
 import { usePictureDisposal } from '@/island/motion/usePictureDisposal';
 import type { Look } from '@/stores/look';
 
 import { cellCorner, cellsAbove, thumbnailOutline, thumbnailThickness, type Grid } from './grid';
+import { useThumbnailTime } from './useThumbnailTime';
 
 /** What the styles that follow the content are shown following. */
 const EXAMPLE = { tint: '#ff8f86', progress: 0.65 };
@@ -37,20 +35,15 @@ export function Thumbnails({ borders, grid, look, end, viewHeight }: ThumbnailsP
     cellsAbove(grid, viewTop.get() + viewHeight + 1.5 * grid.cellHeight),
   );
 
-  const [inView, setInView] = useState(false);
-  useAnimatedReaction(
-    () => from.get() < until.get(),
-    (seen, before) => {
-      if (seen !== before) scheduleOnRN(setInView, seen);
-    },
-  );
-  const time = useLoopTime(useMayLoop() && inView && borders.some(({ id }) => borderMoves(id)));
+  const moves = borders.some(({ id }) => borderMoves(id));
+  const wanted = useDerivedValue(() => moves && from.get() < until.get());
+  const time = useThumbnailTime(wanted, viewTop, look.borderSpeed);
 
   const mirrored = I18nManager.getConstants().isRTL;
   const ground = Skia.Color(look.bgColor);
   const frame = {
     outline: thumbnailOutline(look.cornersOn),
-    speed: look.borderSpeed,
+    speed: 1,
     thickness: thumbnailThickness(look.borderThicknessDp),
     tint: Skia.Color(EXAMPLE.tint),
     progress: EXAMPLE.progress,
