@@ -10,7 +10,7 @@ import type { Screen, Site } from './site';
 /** All that these outlines can draw on with their borders, under a finger too, in whole dp. */
 function drawnAround(outlines: Outline[], reach: number, { width, height }: Screen): Rect {
   const all = outlines
-    .map((outline) => grown(outline, outline.shoulder + reach + PLAY, reach + PLAY))
+    .map((outline) => grown(outline, outline.shoulder + reach + PLAY.sideways, reach + PLAY.down))
     .reduce(union);
   const x = Math.floor(all.x);
   const y = Math.floor(all.y);

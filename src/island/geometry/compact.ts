@@ -17,7 +17,7 @@ import {
 export const BUBBLE_GAP = 8;
 const LARGEST_BUBBLE = 52;
 const NOTCH = { width: 96, height: 36, rim: 4 };
-const LINE = { height: 20, below: 8, inset: 16, islandWidth: 276 };
+const LINE = { height: 20, below: 8, inset: 12, islandWidth: 276 };
 const DOT_GAP = 6;
 
 /** What the compact island has to hold besides its two slots. */

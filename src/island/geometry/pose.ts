@@ -2,10 +2,11 @@ import type { Outline } from '@/borders/outline';
 import { clamp } from '@/lib/numbers';
 
 import type { Framing } from './framing';
-import { centreOf, grown, rightOf } from './rect';
+import { centreOf, grown, intersection, rightOf } from './rect';
 
-/** How far a finger can move the island's edge. */
-export const PLAY = 12;
+/** How far a finger can move the island's edge outwards. The window keeps this much spare. */
+export const PLAY = { sideways: 9, down: 5 };
+const MOST_SQUASH = 12;
 const SWELL = { dp: 4, most: 0.08 };
 const TUCKED_BUBBLE = 0.6;
 
@@ -27,6 +28,8 @@ export interface Touch {
   pullX: number;
   pullY: number;
 }
+
+export const UNTOUCHED: Touch = { press: 0, bubblePress: 0, pullX: 0, pullY: 0 };
 
 /** What is drawn in one frame. */
 export interface Shape {
@@ -62,9 +65,10 @@ function bubbleOf(pose: Pose, pill: Outline, press: number): Outline {
 export function shapeOf(pose: Pose, touch: Touch, screenWidth: number): Shape {
   'worklet';
   const { x, y, width, height, radius, shoulder, joined } = pose;
-  const give = touch.pullY > 0 ? PLAY - SWELL.dp : Math.min(height / 10, PLAY);
+  const swelling = SWELL.dp * touch.press;
+  const give = touch.pullY > 0 ? PLAY.down - swelling : Math.min(height / 10, MOST_SQUASH);
   const content = {
-    x: clamp(x + resisted(touch.pullX, PLAY - SWELL.dp * touch.press), 0, screenWidth - width),
+    x: clamp(x + resisted(touch.pullX, PLAY.sideways - swelling), 0, screenWidth - width),
     y,
     width,
     height: height + resisted(touch.pullY, give),
@@ -82,6 +86,20 @@ export function shapeOf(pose: Pose, touch: Touch, screenWidth: number): Shape {
     swell: 1 + growth,
     bubble: bubbleOf(pose, pill, touch.bubblePress),
     pose,
+  };
+}
+
+/**
+ * A canvas may show a picture a frame after the views round it have moved. Content keeps to what
+ * this frame's shape and the last one's share, so that it spills over neither.
+ */
+export function insideBoth(shape: Shape, last: Shape): Shape {
+  'worklet';
+  return {
+    ...shape,
+    pill: { ...shape.pill, ...intersection(shape.pill, last.pill) },
+    content: { ...shape.content, ...intersection(shape.content, last.content) },
+    bubble: { ...shape.bubble, ...intersection(shape.bubble, last.bubble) },
   };
 }
 

@@ -38,6 +38,7 @@ export function union(a: Rect, b: Rect): Rect {
 }
 
 export function intersection(a: Rect, b: Rect): Rect {
+  'worklet';
   const x = Math.max(a.x, b.x);
   const y = Math.max(a.y, b.y);
   const width = Math.max(Math.min(rightOf(a), rightOf(b)) - x, 0);

@@ -2,24 +2,22 @@ import { Component, type ContextType, type ReactNode } from 'react';
 
 import { RuntimeContext } from '@/runtime/useRuntime';
 
-import type { Activity } from '../activity';
-
 interface ContainedProps {
-  /** Its next update gets another try. */
-  activity: Activity;
+  /** After a failure, the children get another try whenever this changes. */
+  retryOn: unknown;
   fallback?: ReactNode;
   children: ReactNode;
 }
 
 interface ContainedState {
-  tried: Activity;
+  tried: unknown;
   failed: boolean;
 }
 
 /** Keeps a view that throws from taking the island down. */
 export class Contained extends Component<ContainedProps, ContainedState> {
   static override contextType = RuntimeContext;
-  override state = { tried: this.props.activity, failed: false };
+  override state = { tried: this.props.retryOn, failed: false };
   private reported = false;
 
   static getDerivedStateFromError(): Partial<ContainedState> {
@@ -27,10 +25,10 @@ export class Contained extends Component<ContainedProps, ContainedState> {
   }
 
   static getDerivedStateFromProps(
-    { activity }: ContainedProps,
+    { retryOn }: ContainedProps,
     { tried }: ContainedState,
   ): ContainedState | null {
-    return activity === tried ? null : { tried: activity, failed: false };
+    return retryOn === tried ? null : { tried: retryOn, failed: false };
   }
 
   override componentDidCatch(error: unknown): void {

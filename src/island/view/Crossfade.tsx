@@ -15,8 +15,8 @@ import { FrameGateContext, useFramesToShow } from '../motion/useFrames';
 import { useMotionMs } from '../motion/useMotionMs';
 
 /** What leaves is nearly gone before what arrives can be read, so that the two never muddle. */
-const ARRIVING = { ms: 260, easing: Easing.bezier(0.5, 0.1, 0.25, 1) };
-const LEAVING = { ms: 120, easing: Easing.bezier(0.25, 0.5, 0.5, 1) };
+const ARRIVING = { ms: 280, easing: Easing.bezier(0.62, 0.12, 0.25, 1) };
+const LEAVING = { ms: 110, easing: Easing.bezier(0.25, 0.5, 0.5, 1) };
 const MOST_LEAVING = 2;
 
 export interface Fade {

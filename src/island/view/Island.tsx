@@ -12,9 +12,10 @@ import type { Look } from '@/stores/look';
 import { areaAround } from '../geometry/area';
 import type { Framing } from '../geometry/framing';
 import { layoutOf, poseOf } from '../geometry/layout';
-import { shapeOf } from '../geometry/pose';
+import { insideBoth, shapeOf, UNTOUCHED } from '../geometry/pose';
 import { centreOf } from '../geometry/rect';
 import { siteOf, type Screen } from '../geometry/site';
+import { useAFrameLater } from '../motion/useAFrameLater';
 import { useFramesToShow, useFramesWhile } from '../motion/useFrames';
 import type { MakeRoom } from '../motion/windowKeeper';
 import type { IslandInput } from '../scene';
@@ -31,6 +32,9 @@ import { useTouch } from './useTouch';
 
 /** The shape sets off towards this at once, and corrects its course when the card is measured. */
 const LIKELY_CARD_HEIGHT = 134;
+
+/** For a host's outermost view: the camera does not change sides in a right-to-left language. */
+export const UNMIRRORED = { direction: 'ltr' } as const;
 
 /** Where an island is shown: in the overlay window, or in a preview. */
 export interface Host {
@@ -59,16 +63,19 @@ export function Island({ shown, look, screen, host }: IslandProps): ReactNode {
   const layout = layoutOf(siteOf(look, screen), state, extras, cardHeight);
   const reach = borderReach(look.borderStyleId, look.borderThicknessDp);
   const area = state === 'hidden' ? null : areaAround(layout.shown, reach, screen);
-  const pose = useMorph(poseOf(layout, host.frame(layout.outline)), area, host.makeRoom, host.cut);
+  const target = poseOf(layout, host.frame(layout.outline));
+  const pose = useMorph(target, area, host.makeRoom, host.cut);
   const { gesture, touch, pullX, pressBubble, input } = useTouch(host.input, state === 'expanded');
   useFramesToShow();
   useFramesWhile(typing);
 
   const { width, height } = screen;
-  const shape = useDerivedValue(() => shapeOf(pose.get(), touch.get(), width));
-  const visible = useAnimatedStyle(() => ({ opacity: pose.get().opacity }));
+  const painted = useDerivedValue(() => shapeOf(pose.get(), touch.get(), width));
+  const lastPainted = useAFrameLater(painted, shapeOf(target, UNTOUCHED, width));
+  const shape = useDerivedValue(() => insideBoth(painted.get(), lastPainted.get()));
+  const visible = useAnimatedStyle(() => ({ opacity: shape.get().pose.opacity }));
   const framed = useAnimatedStyle(() => {
-    const { left, top, zoom } = pose.get();
+    const { left, top, zoom } = shape.get().pose;
     return { transform: [{ scale: zoom }, { translateX: -left }, { translateY: -top }] };
   });
   const clipped = useAnimatedStyle(() => {
@@ -98,7 +105,7 @@ export function Island({ shown, look, screen, host }: IslandProps): ReactNode {
             <PaintingsContext value={paintings}>
               <ShellContext value={{ shape, pullX, showsProgress }}>
                 <Animated.View style={[styles.viewport, visible]}>
-                  <IslandCanvas look={look} shape={shape} camera={camera} store={paintings} />
+                  <IslandCanvas look={look} shape={painted} camera={camera} store={paintings} />
                   <Animated.View style={[styles.screen, { width, height }, framed]}>
                     <GestureDetector gesture={gesture}>
                       <Animated.View

@@ -8,7 +8,7 @@ import { LOOK_RANGES, type Look } from '@/stores/look';
 
 import { frameIsland, upright, type Size } from '../geometry/framing';
 import { EMPTY_SCENE, type IslandState } from '../scene';
-import { Island, type Host } from './Island';
+import { Island, UNMIRRORED, type Host } from './Island';
 import { shownOf } from './shown';
 
 const SLIDERS = Object.keys(LOOK_RANGES) as (keyof typeof LOOK_RANGES)[];
@@ -45,7 +45,7 @@ export function IslandPreview({ look, kind, state, looping }: IslandPreviewProps
       onLayout={({ nativeEvent: { layout } }) => {
         if (layout.width > 0 && layout.height > 0) setViewport(layout);
       }}
-      style={styles.preview}
+      style={[styles.preview, UNMIRRORED]}
     >
       {viewport && (
         <Island

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -8,21 +8,17 @@ import { useRuntime } from '@/runtime/useRuntime';
 
 import { canvasBounds } from '../geometry/area';
 import { siteOf } from '../geometry/site';
-import { createFrameGate } from '../motion/frameGate';
+import { openIslandWindow } from '../motion/islandWindow';
 import { FrameGateContext } from '../motion/useFrames';
-import { createWindowKeeper } from '../motion/windowKeeper';
-import { Island, type Host } from './Island';
-import { shownOf } from './shown';
+import type { MakeRoom } from '../motion/windowKeeper';
+import { Contained } from './Contained';
+import { Island, UNMIRRORED, type Host } from './Island';
+import { shownOf, type Shown } from './shown';
 
-/** The real island: the queue's scene in the overlay window. */
-export function OverlayIsland(): ReactNode {
-  const { phone, facts, stores, island } = useRuntime();
-  const [gate] = useState(() => createFrameGate(phone, (run) => requestAnimationFrame(run)));
-  const [makeRoom] = useState(() => createWindowKeeper(phone.overlay, gate));
-  const shown = useStore(island.scene, useShallow(shownOf));
+function PlacedIsland({ shown, makeRoom }: { shown: Shown; makeRoom: MakeRoom }): ReactNode {
+  const { facts, stores, island } = useRuntime();
   const look = useStore(stores.settings);
   const screen = useStore(facts.screen);
-
   const reach = borderReach(look.borderStyleId, look.borderThicknessDp);
   const { x: left, y: top, width, height } = canvasBounds(siteOf(look, screen), reach, screen);
   const host: Host = {
@@ -34,14 +30,38 @@ export function OverlayIsland(): ReactNode {
     drawsCamera: false,
   };
   return (
-    <FrameGateContext value={gate}>
+    <View style={[styles.screen, UNMIRRORED]}>
       <View style={[styles.canvas, { left, top, width, height }]}>
         <Island shown={shown} look={look} screen={screen} host={host} />
       </View>
+    </View>
+  );
+}
+
+/** An island that cannot be drawn must not go on taking touches. */
+function Vacant({ makeRoom }: { makeRoom: MakeRoom }): ReactNode {
+  useLayoutEffect(() => void makeRoom(null, 0, () => {}), [makeRoom]);
+  return null;
+}
+
+/** The real island: the queue's scene in the overlay window. */
+export function OverlayIsland(): ReactNode {
+  const { phone, island } = useRuntime();
+  const [{ gate, makeRoom, own }] = useState(() =>
+    openIslandWindow(phone, (run) => requestAnimationFrame(run)),
+  );
+  useLayoutEffect(() => own(), [own]);
+  const shown = useStore(island.scene, useShallow(shownOf));
+  return (
+    <FrameGateContext value={gate}>
+      <Contained retryOn={shown} fallback={<Vacant makeRoom={makeRoom} />}>
+        <PlacedIsland shown={shown} makeRoom={makeRoom} />
+      </Contained>
     </FrameGateContext>
   );
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1, pointerEvents: 'box-none' },
   canvas: { position: 'absolute', pointerEvents: 'box-none' },
 });

@@ -67,7 +67,7 @@ export function Bubble({ activity, size, onPressed }: BubbleProps<Activity | nul
     <Animated.View style={[styles.bubble, { width: size, height: size }, riding]}>
       <Crossfade id={activity?.id ?? null}>
         {activity && (
-          <Contained activity={activity}>
+          <Contained retryOn={activity}>
             <BubbleFace activity={activity} size={size} onPressed={onPressed} />
           </Contained>
         )}

@@ -58,7 +58,7 @@ export function BrokenCardFace({ activity, ...setting }: CardFaceProps): ReactNo
       <IslandText ink="muted" centred>
         {BROKEN.title}
       </IslandText>
-      <Contained activity={activity}>
+      <Contained retryOn={activity}>
         <ControlRow activity={activity} />
       </Contained>
     </CardFrame>

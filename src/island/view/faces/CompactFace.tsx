@@ -9,7 +9,6 @@ import type { CompactLayout } from '../../geometry/compact';
 import { centreOf, rightOf } from '../../geometry/rect';
 import type { Waveform } from '../paint/painting';
 import { usePainting } from '../paint/usePainting';
-import { RedDot } from '../parts/RedDot';
 import { SLOT_GAP } from '../parts/SlotText';
 import { spoken, summaryOf, type Standing } from '../spoken';
 import { useIslandInput } from '../useIsland';
@@ -36,7 +35,7 @@ function waveformOf(activity: Activity, layout: CompactLayout): Waveform | null 
 }
 
 export function CompactFace({ activity, layout, standing }: CompactFaceProps): ReactNode {
-  const { outline, leading, trailing, dot, pictureSize } = layout;
+  const { outline, leading, trailing, pictureSize } = layout;
   const input = useIslandInput();
   const { now, progress } = useMoment(activity, false);
   const shift = useShift(TRAVEL);
@@ -67,11 +66,6 @@ export function CompactFace({ activity, layout, standing }: CompactFaceProps): R
           <Trailing {...shared} slot={slotOf(trailing.width)} />
         )}
       </View>
-      {dot && (
-        <View style={pinned(dot, outline, 'right')}>
-          <RedDot size={dot.width} />
-        </View>
-      )}
     </Animated.View>
   );
 }

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { Layout } from '../../geometry/layout';
 import { Contained } from '../Contained';
 import { Crossfade } from '../Crossfade';
 import type { Shown } from '../shown';
+import { pinned } from '../useShell';
 import { BareFace } from './BareFace';
 import { BrokenCardFace, CardFace } from './CardFace';
 import { CompactFace } from './CompactFace';
@@ -22,14 +24,14 @@ function FrontFace({ shown, layout: { compact, card }, onCardHeight }: FacesProp
   if (front && card) {
     const props = { activity: front, layout: card, standing, failure, onHeight: onCardHeight };
     return (
-      <Contained activity={front} fallback={<BrokenCardFace {...props} />}>
+      <Contained retryOn={front} fallback={<BrokenCardFace {...props} />}>
         <CardFace {...props} />
       </Contained>
     );
   }
   if (!front || !compact) return bare;
   return (
-    <Contained activity={front} fallback={bare}>
+    <Contained retryOn={front} fallback={bare}>
       <CompactFace activity={front} layout={compact} standing={standing} />
     </Contained>
   );
@@ -44,7 +46,14 @@ export function Faces(props: FacesProps): ReactNode {
       <Crossfade id={state === 'hidden' ? null : `${state} ${front?.id}`} turn={turn}>
         <FrontFace {...props} />
       </Crossfade>
-      <Crossfade id={previewLine && 'line'}>
+      <Crossfade id={compact?.dot ? 'dot' : null}>
+        {compact?.dot && (
+          <View style={pinned(compact.dot, outline, 'right')}>
+            <RedDot size={compact.dot.width} />
+          </View>
+        )}
+      </Crossfade>
+      <Crossfade id={previewLine && `${previewLine.sender} ${previewLine.text}`}>
         {previewLine && compact?.line && (
           <LineFace line={previewLine} rect={compact.line} outline={outline} />
         )}
