@@ -1,6 +1,6 @@
 import type { MediaSession, RawNotification } from '../../src/phone';
 import type { Settings } from '../../src/stores/settings';
-import type { PhonePage } from '../support';
+import { expect, type PhonePage } from '../support';
 
 export function choose(phone: PhonePage, settings: Partial<Settings>) {
   return phone.run(({ runtime }, chosen) => runtime.stores.settings.setState(chosen), settings);
@@ -74,4 +74,25 @@ export function startRecording(phone: PhonePage) {
     text: undefined,
     actions: [{ title: 'Stop' }],
   });
+}
+
+/** Opens a phone on which nothing expires and nothing loops, so that the island comes to rest. */
+export async function openCalm(phone: PhonePage) {
+  await phone.open({ weather: 'off', clock: 'still', desk: 'off' });
+  await phone.run(({ sim }) => sim.set({ batterySaver: true }));
+}
+
+export function framesNeeded(phone: PhonePage) {
+  return phone.run(({ sim }) => sim.window.getState().framesNeeded);
+}
+
+/** Waits until the island is in this state and has stopped moving. */
+export async function restsAs(phone: PhonePage, state: 'notch' | 'compact' | 'expanded') {
+  await expect(phone.island.getByTestId(`island-${state}`)).toBeVisible();
+  await expect.poll(() => framesNeeded(phone)).toBe(false);
+}
+
+/** Stops the page's clock, which must have been installed, so that a test can step its frames. */
+export async function stopFrames({ page }: PhonePage) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
 }

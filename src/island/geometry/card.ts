@@ -11,6 +11,8 @@ export const TALLEST_BODY = 340;
 const WIDEST_CARD = 408;
 const TOP_ROW = { height: 36, inset: 24, leastSlot: 48, mostDrop: 10 };
 const BOTTOM_MARGIN = 8;
+/** A card rises to cover a camera that a very thin pill leaves sticking out. */
+const CAMERA_RIM = 4;
 
 export interface CardLayout {
   outline: Outline;
@@ -30,7 +32,8 @@ export function cardLayout(site: Site, contentHeight: number): CardLayout {
   const floor = ground.height - BOTTOM_MARGIN;
   const wanted = Math.min(contentHeight, TALLEST_BODY);
   const home = homeRow(site);
-  const top = Math.max(Math.min(home.y, floor - wanted - TOP_ROW.height), 0);
+  const overCamera = camera && overlaps(home, camera) ? camera.y - CAMERA_RIM : home.y;
+  const top = Math.max(Math.min(home.y, overCamera, floor - wanted - TOP_ROW.height), 0);
   const lane = laneOf(site, look.sideMarginDp);
   const row = fitted({ ...home, y: top, height: TOP_ROW.height }, WIDEST_CARD, lane);
   // The top row's words line up with a camera that sits a little low.

@@ -17,7 +17,7 @@ import {
 export const BUBBLE_GAP = 8;
 const LARGEST_BUBBLE = 52;
 const NOTCH = { width: 96, height: 36, rim: 4 };
-const LINE = { height: 20, below: 8, inset: 12, islandWidth: 276 };
+const LINE = { height: 20, below: 8, inset: 12, roundest: 30, islandWidth: 276 };
 const DOT_GAP = 6;
 
 /** What the compact island has to hold besides its two slots. */
@@ -107,11 +107,17 @@ export function compactLayout(site: Site, extras: Extras): CompactLayout {
   const [leading, end] = slotsIn(site, inside, pictureSize, 0.48);
 
   const line = extras.line
-    ? { ...grown(row, -LINE.inset, 0), y: topUnder(site, row, LINE.height), height: LINE.height }
+    ? {
+        ...grown(row, -Math.max(LINE.inset, padding), 0),
+        y: topUnder(site, row, LINE.height),
+        height: LINE.height,
+      }
     : null;
   const height = line ? bottomOf(line) + LINE.below - row.y : row.height;
   const { cornerRadiusDp } = site.look;
-  const radius = line ? Math.min(cornerRadiusDp, row.height / 2) * 1.2 : cornerRadiusDp;
+  const radius = line
+    ? Math.min(Math.min(cornerRadiusDp, row.height / 2) * 1.2, LINE.roundest)
+    : cornerRadiusDp;
   return {
     outline: outlineAround(site, { ...row, height }, radius),
     leading,

@@ -77,7 +77,8 @@ export function shapeOf(pose: Pose, touch: Touch, screenWidth: number): Shape {
     joined,
   };
   const room = clamp(Math.min(content.x, screenWidth - rightOf(content)), 0, SWELL.dp);
-  const growth = touch.press * Math.min((room * 2) / Math.max(width, height * 2), SWELL.most);
+  const growth =
+    touch.press * Math.min((room * 2) / Math.max(width, content.height * 2), SWELL.most);
   const swollen = grown(content, (width * growth) / 2, (content.height * growth) / 2);
   const pill = { ...content, ...swollen, y: Math.max(swollen.y, 0), radius: radius * (1 + growth) };
   return {

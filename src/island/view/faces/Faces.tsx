@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Layout } from '../../geometry/layout';
 import { Contained } from '../Contained';
 import { Crossfade } from '../Crossfade';
+import { RedDot } from '../parts/RedDot';
 import type { Shown } from '../shown';
 import { pinned } from '../useShell';
 import { BareFace } from './BareFace';
