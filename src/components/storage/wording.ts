@@ -31,5 +31,11 @@ export function setAsideMessage(setAside: SetAside<StoreName>[]): string {
     if (names.length === 0) return [];
     return [`${words} ${names.length > MOST_NAMED ? 'data' : names.join(' and your ')}.`];
   });
-  return `${sentences.join(' ')} The original is set aside untouched, and defaults fill the gaps.`;
+  sentences.push('The original is set aside untouched, and defaults fill the gaps.');
+  if (setAside.some(({ cause }) => cause === 'unavailable')) {
+    sentences.push(
+      'If it opens at a later start, it takes the place of any changes made meanwhile.',
+    );
+  }
+  return sentences.join(' ');
 }

@@ -58,8 +58,7 @@ export function PlaceForm({ hidden }: { hidden: boolean }): ReactNode {
     style: styles.field,
     // A pair that is being typed is not split until it is finished.
     onTyped: (text: string, before: string) => {
-      const typedOneKey = text.slice(0, -1) === before || before.slice(0, -1) === text;
-      if (!typedOneKey) fillBoth(text);
+      if (Math.abs(text.length - before.length) !== 1) fillBoth(text);
     },
   } as const;
 
