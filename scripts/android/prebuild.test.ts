@@ -65,7 +65,7 @@ describe.each(ownModules)('%s', (module) => {
         .sort();
     const modules = project.modules.map(({ classifier }) => classifier);
     expect(modules.sort()).toEqual(extending(/ : Module\(\)/));
-    expect(project.packages.sort()).toEqual(extending(/ : Package\b/));
+    expect(project.packages.sort()).toEqual(extending(/ : (Expo)?Package\b/));
     for (const className of [...modules, ...project.packages]) expectClass(module, className);
     for (const [, needed] of read(module, 'android/build.gradle').matchAll(/project\(':(.+)'\)/g)) {
       expect(linked.map(({ name }) => name)).toContain(needed);
