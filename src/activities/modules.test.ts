@@ -98,6 +98,11 @@ describe('recording', () => {
   });
 });
 
+it('asks for a listener that stays unbound, and restores what is live', async () => {
+  expect((await play(song(), { device: { listenerBound: false } })).order).toEqual([]);
+  expect((await play({ wait: 5000 })).order).toEqual(['music']);
+});
+
 describe('progress', () => {
   it('shows only if chosen, and keeps to the lock screen’s rules', async () => {
     expect((await play(download())).order).toEqual([]);

@@ -8,6 +8,7 @@ import { openStores } from '@/stores';
 
 import { followFacts } from './facts';
 import { startIsland, type Island } from './island';
+import { keepListenerConnected } from './listenerWatch';
 import { createPictureCache, type PictureCache } from './pictureCache';
 import { followSetup } from './setup';
 
@@ -27,6 +28,7 @@ export async function startRuntime(phone: Phone): Promise<Runtime> {
   const basics: Basics = { phone, stores, facts, own };
   const crashes = openCrashReports(basics);
   followSetup(basics);
+  keepListenerConnected(basics);
   const context: ModuleContext = {
     ...basics,
     feed: openFeed(basics),

@@ -54,15 +54,6 @@ export const recording: ActivityModule<null> = {
     }
 
     own(watch([live, facts.screen], () => publish(live.getState().map(activityOf))));
-    own(
-      phone.notifications.onOngoingSignal(() => {
-        const { granted, listenerConnected } = facts.access.getState();
-        // Only the listener can say what was posted. Troubleshooting shows if it stays away.
-        if (granted.notificationAccess && !listenerConnected) {
-          phone.notifications.reconnect().catch(() => {});
-        }
-      }),
-    );
   },
 
   preview: (now) => ({
