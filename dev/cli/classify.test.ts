@@ -14,7 +14,7 @@ const UNLESS_STATED = {
   progress: { percent: null },
 };
 
-describe.each(['notifications.jsonl'])('%s', (file) => {
+describe.each(['notifications.jsonl', 'more-notifications.jsonl'])('%s', (file) => {
   it.each(sampleCases(file))('$id', (entry) => {
     const { endsAt, ...stated } = JSON.parse(JSON.stringify(entry.expect).replace(/\s/g, ' '));
     const reading = classifyCase(entry);

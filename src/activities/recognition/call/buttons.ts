@@ -1,6 +1,6 @@
 import { EVIDENCE, labelEvidence, likeliest, nameEvidence } from '../buttons';
 import type { Button, Shape } from '../shape';
-import { says, saysIn, saysOnly, without } from '../words';
+import { says, saysIn, saysOnly, without, type Meaning } from '../words';
 
 const ANSWER_NAME = /\b(answer|accept|pick ?up)\b/;
 const HANDSET_DOWN_NAME = /\b(hang ?up|(call|phone) (end|down|cancel)|end ?call)\b/;
@@ -16,27 +16,29 @@ export interface CallButtons {
   end: Button | null;
 }
 
+/** "End" and "End the call" say one thing; "Stop sharing" and "Do not answer" say another. */
+function commands(label: string, ...verbs: Meaning[]): boolean {
+  const about: Meaning[] = ['call', 'callMedium', 'filler'];
+  return (
+    saysOnly(without(label, ...about), ...verbs) ||
+    (says(label, ...verbs) && saysOnly(label, ...verbs, ...about))
+  );
+}
+
 function endLabelEvidence(button: Button): number {
   const { label } = button;
-  // "Stop" ends the call and so does "End call", but "Stop sharing" does not.
-  const verb = without(label, 'call', 'callMedium', 'filler');
-  const stops = [label, verb].some((words) => saysOnly(words, 'hangUp', 'leave', 'dismiss'));
-  if (!stops) return labelEvidence(button, 'decline');
+  if (!commands(label, 'hangUp', 'leave', 'dismiss')) return labelEvidence(button, 'decline');
   return says(label, 'hangUp', 'decline', 'call') ? EVIDENCE.wholeLabel : EVIDENCE.partOfLabel;
 }
 
 function labelLeaning(button: Button, locale: string): number {
   const { label } = button;
-  const answers = labelEvidence(button, 'answer');
   const ends = endLabelEvidence(button);
-  if (answers === EVIDENCE.wholeLabel && ends === EVIDENCE.wholeLabel) {
-    // The Arabic for "answer" is the Persian for "decline".
-    if (saysIn(locale, label, 'decline')) return -EVIDENCE.partOfLabel;
-    return saysIn(locale, label, 'answer') ? EVIDENCE.partOfLabel : 0;
-  }
-  const endsAnotherCall =
-    answers === EVIDENCE.partOfLabel && says(label, 'hangUp', 'leave', 'dismiss');
-  return endsAnotherCall ? 0 : answers - ends;
+  if (!commands(label, 'answer')) return -ends;
+  if (ends === 0) return labelEvidence(button, 'answer') || EVIDENCE.partOfLabel;
+  // The Arabic for "answer" is the Persian for "decline".
+  if (saysIn(locale, label, 'decline')) return -EVIDENCE.partOfLabel;
+  return saysIn(locale, label, 'answer') ? EVIDENCE.partOfLabel : 0;
 }
 
 /** Above zero for a button that answers, below for one that ends the call. */
@@ -62,7 +64,7 @@ export function callButtons(shape: Shape, locale: string): CallButtons {
   return { answer: answerPictured(HANDSET_NAME) ?? answerPictured(CAMERA_NAME), end };
 }
 
-/** Whether the button could belong to nothing but a call, as "Disconnect" or "Cancel" could. */
+/** Whether the button could belong to nothing but a call, unlike "Disconnect" or "Cancel". */
 export function endsOnlyCalls({ name, label }: Button): boolean {
   return HANDSET_DOWN_NAME.test(name) || saysOnly(label, 'hangUp');
 }

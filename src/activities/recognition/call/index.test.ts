@@ -50,10 +50,13 @@ describe('a ringing call', () => {
     expect(read({ ...ringing, actions })).toMatchObject({ answer: null, decline: 2 });
   });
 
-  it('does not call it Answer where that would end another call', () => {
-    const actions = labelled(['End and answer', 'Decline']);
-    expect(read({ ...ringing, actions })).toMatchObject({ answer: null, decline: 1 });
-  });
+  it.each(['End and answer', 'Do not answer', 'Älä vastaa'])(
+    'does not take %s for Answer',
+    (label) => {
+      const actions = labelled([label, 'Decline']);
+      expect(read({ ...ringing, actions })).toMatchObject({ answer: null, decline: 1 });
+    },
+  );
 
   it('does not answer with the button that sends a message', () => {
     const actions = [

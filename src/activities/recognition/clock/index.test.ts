@@ -32,6 +32,11 @@ describe('a ringing alarm', () => {
     expect(reading.others.map(({ label }) => label)).toEqual(labels);
   });
 
+  it('stays an alarm when the owner calls it "Timer" and allows no snooze', () => {
+    const named = { ...alarm, channelId: 'alarm', title: 'Timer', actions: labelled('Dismiss') };
+    expect(read(named).kind).toBe('alarm');
+  });
+
   it('is known by its app where the phone names that app as a clock', () => {
     const raw = {
       key: 'key',
@@ -92,6 +97,12 @@ describe('a timer', () => {
     expect(
       read({ ...timer, metrics: metric({ zeroAt: NOW }), actions: labelled('Stop') }),
     ).toMatchObject({ state: 'ringing', dismiss: 0 });
+  });
+
+  it('rings as a timer in an unknown language, by its face at zero', () => {
+    const customView = { texts: [{ text: '00:00' }, { text: 'Wali' }] };
+    const firing = { category: 'alarm', hasFullScreenIntent: true, customView };
+    expect(read(firing)).toMatchObject({ kind: 'timer', state: 'ringing', label: 'Wali' });
   });
 
   it('takes its full length from a bar that counts its seconds', () => {

@@ -40,13 +40,10 @@ export function isFromClock({ category, channel, packageName }: Shape, apps: str
 
 function hasRunOut(shape: Shape, { dismiss, pause }: ClockButtons): boolean {
   const { ticker, postedAt, channel, buttons } = shape;
-  if (ticker)
-    return (
-      dismiss !== null &&
-      ticker.countDown &&
-      ticker.running &&
-      (ticker.zeroAt <= postedAt || mentions(shape, 'timesUp'))
-    );
+  if (ticker) {
+    const atZero = ticker.zeroAt <= postedAt || mentions(shape, 'timesUp');
+    return dismiss !== null && ticker.countDown && ticker.running && atZero;
+  }
   const ofTimer = instrumentNamed(channel) === 'timer';
   const left = writtenTime(shape);
   if (left !== null && (left < 0 || (left === 0 && ofTimer && buttons.length > 0))) return true;
@@ -92,8 +89,10 @@ export function whatRings(shape: Shape, { snooze, addTime, dismiss }: ClockButto
   if (shape.ticker?.countDown || named === 'timer') return 'timer';
   // The owner may call an alarm anything, so its buttons speak before its title.
   if (snooze) return 'alarm';
-  // An alarm's "10 min" button snoozes, and it stands under a title and a time of day.
-  if (addTime && (!shape.title || (writtenTime(shape) ?? 1) <= 0)) return 'timer';
+  // An alarm may offer "10 min" too, but under a title and a time of day.
+  const signs = [addTime, !shape.title, (writtenTime(shape) ?? 1) <= 0];
+  if (signs.filter(Boolean).length >= 2) return 'timer';
+  if (named === 'alarm' && !mentions(shape, 'timesUp')) return 'alarm';
   const worded = mentions(shape, 'timer') || mentions(shape, 'timesUp');
   return worded || says(dismiss?.label ?? '', 'timer') ? 'timer' : 'alarm';
 }

@@ -2,7 +2,7 @@ import type { Vocabulary } from './vocabulary';
 
 export const cs: Partial<Vocabulary> = {
   snooze: 'odložit',
-  dismiss: 'zavřít, zastavit, vypnout, ukončit',
+  dismiss: 'zavřít, zastavit, vypnout, ukončit, zrušit, konec, ukončení, odmítnout',
   pause: 'pozastavit',
   resume: 'obnovit, pokračovat, spustit',
   paused: 'pozastaven*',
@@ -10,9 +10,9 @@ export const cs: Partial<Vocabulary> = {
   timer: 'časovač*',
   stopwatch: 'stopky',
   answer: 'přijmout',
-  decline: 'odmítnout',
+  decline: 'odmítnout, nepřijmout, zamítnout',
   hangUp: 'zavěsit',
-  call: '*hovor',
+  call: '*hovor, volání, hovoru',
   incoming: 'příchozí',
   screen: 'obrazovk*',
   recording: 'záznam, nahrávání',

@@ -3,11 +3,11 @@ import type { Vocabulary } from './vocabulary';
 export const de: Vocabulary = {
   snooze: 'schlummer*, später, erneut erinnern',
   dismiss:
-    'ausschalten, abstellen, verwerfen, beenden, schließen, stopp, stoppen, anhalten, abbrechen, deaktivieren, =aus',
+    'ausschalten, abstellen, verwerfen, beenden, schließen, stopp, stoppen, anhalten, abbrechen, deaktivieren, =aus, ignorieren',
   pause: 'pause, pausieren, anhalten',
-  resume: 'fortsetzen, weiter, starten, fortfahren',
+  resume: 'fortsetzen, weiter, starten, fortfahren, wieder aufnehmen',
   paused: 'pausiert, angehalten',
-  timesUp: 'abgelaufen, abgeschlossen, beendet, zeit ist um',
+  timesUp: 'abgelaufen, abgeschlossen, beendet, zeit ist um, zeit ist abgelaufen, zeit abgelaufen',
   timer: 'timer, kurzzeitwecker, kurzzeitmesser',
   stopwatch: 'stoppuhr',
   alarm: 'wecker, weckruf',
@@ -16,7 +16,8 @@ export const de: Vocabulary = {
   hours: 'std, stunde*',
   minutes: 'minuten',
   seconds: 'sek, sekunde*',
-  answer: 'annehmen, akzeptieren, antworten, abheben, beitreten, beantworten',
+  answer:
+    'annehmen, akzeptieren, antworten, abheben, beitreten, beantworten, antwort, entgegennehmen',
   decline: 'ablehnen, abweisen',
   hangUp: 'auflegen, anruf beenden',
   leave: 'verlassen',
@@ -26,7 +27,7 @@ export const de: Vocabulary = {
     'laufend*, aktuell*, aktiv*, ausgehend*, gehalten*, rufaufbau, läuft, verbind*, wählt, klingel*',
   callMedium: 'video, gruppen',
   callOver: 'verpasst*, entgangen*, beendet',
-  filler: 'den, der, ein',
+  filler: 'den, der, ein, mit',
   screen: 'bildschirm*',
   recording: '*aufnahme, *aufzeichnung, aufgenommen, aufgezeichnet',
   sound: 'ton, tonaufnahme, audioaufnahme, sprachaufnahme',

@@ -2,7 +2,7 @@ import type { Vocabulary } from './vocabulary';
 
 export const el: Partial<Vocabulary> = {
   snooze: 'αναβολή',
-  dismiss: 'παράβλεψη, διακοπή, απόρριψη, τερματισμός, αποβολή, σταματήστε',
+  dismiss: 'παράβλεψη, διακοπή, απόρριψη, τερματισμός, αποβολή, σταματήστε, τέλος, λήξη, στοπ',
   pause: 'παύση',
   resume: 'συνέχιση, εκκίνηση, συνέχεια',
   timesUp: 'τελειώσει, έληξ*',

@@ -8,7 +8,7 @@ export const en: Vocabulary = {
   resume: 'resume, start, continue, play, unpause',
   paused: 'paused',
   timesUp:
-    "time's up, time is up, times up, expired, finished, completed, complete, ended, is over",
+    "time's up, time is up, times up, expired, finished, completed, complete, ended, is over, time expired",
   timer: 'timer, timers, countdown',
   stopwatch: 'stopwatch, stop watch',
   alarm: 'alarm, alarms',
@@ -27,7 +27,7 @@ export const en: Vocabulary = {
     'ongoing, outgoing, active, current, in progress, on hold, dialing, dialling, ringing, connecting, reconnecting',
   callMedium: 'voice, video, audio, group',
   callOver: 'missed, ended',
-  filler: 'the, a, in, on',
+  filler: 'the, a, in, on, with, as, only',
   screen: 'screen, screencast',
   recording: 'record*',
   sound: 'audio, sound, voice, microphone',

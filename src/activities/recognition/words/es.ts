@@ -1,13 +1,13 @@
 import type { Vocabulary } from './vocabulary';
 
 export const es: Vocabulary = {
-  snooze: 'posponer, aplazar, repetir, postergar',
+  snooze: 'posponer, aplazar, repetir, postergar, dormitar',
   dismiss:
-    'descartar, detener, parar, cancelar, apagar, desactivar, cerrar, ignorar, finalizar, terminar',
+    'descartar, detener, parar, cancelar, apagar, desactivar, cerrar, ignorar, finalizar, terminar, rechazar, desestimar, =para',
   pause: 'pausa, pausar',
   resume: 'reanudar, iniciar, continuar, empezar',
   paused: 'pausado, pausados, en pausa',
-  timesUp: 'agotado, terminado, finalizado, completado, caducado*, se acabó',
+  timesUp: 'agotado, terminado, finalizado, completado, caducado*, se acabó, tiempo agotado',
   timer: 'temporizador*, cuenta atrás',
   stopwatch: 'cronómetro',
   alarm: 'alarma, despertador',
@@ -19,13 +19,13 @@ export const es: Vocabulary = {
   answer: 'responder, contestar, aceptar, descolgar, unirse',
   decline: 'rechazar, declinar',
   hangUp: 'colgar',
-  leave: 'cortar, salir',
+  leave: 'cortar, salir, abandonar',
   call: '*llamada, llamando, chat de voz, videochat',
   incoming: 'entrante',
   callStatus: 'en curso, en espera, saliente, activa, conectando, marcando',
   callMedium: 'voz, grupal',
   callOver: 'perdida, finalizada',
-  filler: 'de, la',
+  filler: 'de, la, con',
   screen: 'pantalla',
   recording: 'graba*',
   sound: 'sonido, voz',

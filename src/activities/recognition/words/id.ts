@@ -3,7 +3,7 @@ import type { Vocabulary } from './vocabulary';
 export const id: Vocabulary = {
   snooze: 'tunda, jeda sebentar, tidur sebentar',
   dismiss:
-    'tutup, hentikan, menghentikan, berhenti, matikan, abaikan, keluar, batal, batalkan, akhiri',
+    'tutup, hentikan, menghentikan, berhenti, matikan, abaikan, keluar, batal, batalkan, akhiri, tolak, berhentikan, setop',
   pause: 'jeda',
   resume: 'lanjutkan, lanjut, mulai',
   paused: 'dijeda',
@@ -16,8 +16,8 @@ export const id: Vocabulary = {
   hours: 'jam',
   minutes: 'mnt, menit',
   seconds: 'dtk, detik',
-  answer: 'jawab, terima, angkat, gabung',
-  decline: 'tolak',
+  answer: 'jawab, terima, angkat, gabung, menerima',
+  decline: 'tolak, menolak',
   hangUp: 'tutup telepon',
   leave: 'putuskan, tinggalkan',
   call: 'panggilan, memanggil, obrolan suara',

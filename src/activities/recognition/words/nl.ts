@@ -2,8 +2,9 @@ import type { Vocabulary } from './vocabulary';
 
 export const nl: Vocabulary = {
   snooze: 'snoozen, sluimer*, uitstellen',
-  dismiss: 'uitzetten, stoppen, afwijzen, sluiten, negeren, uitschakelen, annuleren, beëindigen',
-  pause: 'pauze, pauzeren, onderbreken',
+  dismiss:
+    'uitzetten, stoppen, afwijzen, sluiten, negeren, uitschakelen, annuleren, beëindigen, negeer, beëindig',
+  pause: 'pauze, pauzeren, onderbreken, pauzeer',
   resume: 'hervat, hervatten, starten, doorgaan',
   paused: 'gepauzeerd, onderbroken',
   timesUp: 'tijd is om, verlopen, afgelopen, verstreken, voltooid',
@@ -15,16 +16,17 @@ export const nl: Vocabulary = {
   hours: 'u, uur',
   minutes: 'minuut',
   seconds: 'seconden',
-  answer: 'antwoord, beantwoorden, opnemen, aannemen, accepteren, accepteer',
+  answer:
+    'antwoord, beantwoorden, opnemen, aannemen, accepteren, accepteer, beantwoord, antwoorden, aanvaard*',
   decline: 'weigeren, afwijzen, weiger',
   hangUp: 'ophangen',
-  leave: 'verlaten',
+  leave: 'verlaten, verlaat',
   call: '*oproep, *gesprek, belt, spraakchat',
   incoming: 'inkomend*, binnenkomend*',
   callStatus: 'actieve, actief, lopend*, uitgaand*, in de wacht, kiezen, bezig',
   callMedium: 'spraak, groep',
   callOver: 'gemist*, beëindigd',
-  filler: 'het, de',
+  filler: 'het, de, met',
   screen: 'scherm*',
   recording: '*opname, opnemen, opgenomen',
   sound: 'geluid*',

@@ -3,11 +3,12 @@ import type { Vocabulary } from './vocabulary';
 export const pt: Vocabulary = {
   snooze: 'soneca, adiar, suspender',
   dismiss:
-    'encerrar, parar, dispensar, desativar, ignorar, desligar, descartar, fechar, cancelar, terminar',
+    'encerrar, parar, dispensar, desativar, ignorar, desligar, descartar, fechar, cancelar, terminar, pare',
   pause: 'pausa, pausar, interromper',
-  resume: 'retomar, iniciar, começar, continuar',
+  resume: 'retomar, iniciar, começar, continuar, prosseguir, resumir',
   paused: 'pausado*, em pausa, interrompido*',
-  timesUp: 'esgotado, expirou, expirado*, expiraram, terminou, finalizado, concluído',
+  timesUp:
+    'esgotado, expirou, expirado*, expiraram, terminou, finalizado, concluído, tempo esgotado',
   timer: 'timer, temporizador*',
   stopwatch: 'cronômetro',
   alarm: 'alarme',
@@ -25,7 +26,7 @@ export const pt: Vocabulary = {
   callStatus: 'em andamento, em curso, em espera, discando, a marcar',
   callMedium: 'voz, grupo',
   callOver: 'perdida, não atendida, terminada, encerrada',
-  filler: 'do, de, a',
+  filler: 'do, de, a, da, com',
   screen: 'tela, ecrã',
   recording: 'grava*',
   sound: 'som, voz',

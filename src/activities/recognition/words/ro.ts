@@ -2,9 +2,9 @@ import type { Vocabulary } from './vocabulary';
 
 export const ro: Partial<Vocabulary> = {
   snooze: 'amână*',
-  dismiss: 'închideți, opriți, oprește, respinge, încheiați',
-  pause: 'întrerupeți',
-  resume: 'reluați, porniți, continuă',
+  dismiss: 'închideți, opriți, oprește, respinge, încheiați, oprire, închide, încheie',
+  pause: 'întrerupeți, pauză',
+  resume: 'reluați, porniți, continuă, reia, relua',
   timesUp: 'expirat',
   timer: 'temporizato*',
   stopwatch: 'cronometru',

@@ -2,7 +2,7 @@ import type { Vocabulary } from './vocabulary';
 
 export const tr: Vocabulary = {
   snooze: 'ertele',
-  dismiss: 'kapat, durdur, iptal, yoksay, bitir, sonlandır',
+  dismiss: 'kapat, durdur, iptal, yoksay, bitir, sonlandır*, dur, vazgeç, yok say, reddet',
   pause: 'duraklat',
   resume: 'devam, devam et, devam ettir, sürdür, başlat',
   paused: 'duraklatıldı',
@@ -15,8 +15,8 @@ export const tr: Vocabulary = {
   hours: 'sa, saat',
   minutes: 'dk, dak, dakika',
   seconds: 'sn, saniye',
-  answer: 'yanıtla, cevapla, kabul, katıl',
-  decline: 'reddet',
+  answer: 'yanıtla, cevapla, kabul, katıl, onayla, cevaplayın',
+  decline: 'reddet, geri çevir, reddedin',
   hangUp: 'telefonu kapat',
   leave: 'ayrıl',
   call: 'çağrı*, arama, araması, aramayı, görüşme*, arıyor, aramaya, sesli sohbet',
@@ -24,7 +24,7 @@ export const tr: Vocabulary = {
   callStatus: 'devam eden, giden, beklemede, çevriliyor, bağlanıyor',
   callMedium: 'sesli, görüntülü',
   callOver: 'cevapsız, sonlandı',
-  filler: 'bir',
+  filler: 'bir, et',
   screen: 'ekran*',
   recording: 'kayd*, kayıt',
   sound: 'ses',

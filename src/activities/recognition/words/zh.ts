@@ -2,8 +2,9 @@ import type { Vocabulary } from './vocabulary';
 
 /** Simplified and traditional. */
 export const zh: Vocabulary = {
-  snooze: '=暂停, =暫停, 贪睡, 貪睡, 延迟, 延遲, 延后, 延後, 稍后, 稍後, 小睡, 再响, 推迟, 打盹',
-  dismiss: '关闭, 關閉, 停止, 取消, 解除, 忽略, 结束, 結束',
+  snooze:
+    '=暂停, =暫停, 贪睡, 貪睡, 延迟, 延遲, 延后, 延後, 稍后, 稍後, 小睡, 再响, 推迟, 打盹, 延时, 延時, 晚點提醒',
+  dismiss: '关闭, 關閉, 停止, 取消, 解除, 忽略, 结束, 結束, 终止',
   pause: '暂停, 暫停',
   resume: '继续, 繼續, 恢复, 恢復, 开始, 開始',
   paused: '已暂停, 已暫停',
@@ -17,7 +18,7 @@ export const zh: Vocabulary = {
   minutes: '分钟, 分鐘, 分',
   seconds: '=秒',
   answer: '接听, 接聽, 接受, 应答, 加入',
-  decline: '拒绝, 拒絕, 拒接',
+  decline: '拒绝, 拒絕, 拒接, 回絕',
   hangUp: '挂断, 掛斷',
   leave: '离开, 離開',
   call: '通话, 通話, 来电, 來電, 电话, 電話, 呼叫, 语音聊天, 語音聊天',

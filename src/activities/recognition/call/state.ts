@@ -1,0 +1,65 @@
+import type { CallReading } from '../reading';
+import type { Button, Shape } from '../shape';
+import { says, type Meaning } from '../words';
+import { endsOnlyCalls, type CallButtons } from './buttons';
+import { isCallPhrase } from './caller';
+
+const CALL_CHANNEL = /\b(calls?|calling|incall|voip)\b/;
+const LIVE_CHANNEL = /\b(voip|incall|(ongoing|active|current|in) calls?)\b/;
+const BESIDE_CALLS_CHANNEL = /\b(missed|voicemail|record\w*|block\w*|spam|log|history)\b/;
+
+function saysOfCall({ lines }: Shape, meaning: Meaning): boolean {
+  return lines.some((line) => says(line, 'call') && says(line, meaning));
+}
+
+function isWorded({ lines, app }: Shape): boolean {
+  return lines.some((line) => isCallPhrase(line, app));
+}
+
+/** Whether its buttons prove a call that neither its category nor its channel declares. */
+function provesCall(shape: Shape, { answer, end }: CallButtons): boolean {
+  if (!end) return false;
+  // Several languages have one word for a call and for a connection, such as a VPN's.
+  const backedUp = answer !== null || shape.ticker !== null || says(end.label, 'call');
+  return endsOnlyCalls(end) || (backedUp && isWorded(shape));
+}
+
+function ringsWithoutAnswer(shape: Shape, end: Button | null): boolean {
+  const sole = shape.buttons.length === 1 ? (end?.label ?? '') : '';
+  const onlyHangsUp = says(sole, 'hangUp', 'call') && !says(sole, 'decline');
+  if (shape.ticker || onlyHangsUp) return false;
+  const announced = shape.urgent && (shape.category === 'call' || isWorded(shape));
+  return announced || saysOfCall(shape, 'incoming');
+}
+
+/** With nobody on the line, it is only the app's call service starting or stopping. */
+function describesCall(shape: Shape): boolean {
+  const { category, channel, title, text, lines, app, buttons } = shape;
+  const namesSomeone =
+    title === app
+      ? text !== '' && !says(text, 'call')
+      : lines.some((line) => !isCallPhrase(line, app));
+  const filedFirmly = category === 'call' && (CALL_CHANNEL.test(channel) || buttons.length > 0);
+  return (
+    namesSomeone && (filedFirmly || (!category && LIVE_CHANNEL.test(channel)) || isWorded(shape))
+  );
+}
+
+/** The state of a call that is posted without CallStyle; null if it is no call. */
+export function stateOf(
+  shape: Shape,
+  buttons: CallButtons,
+  fromDialer: boolean,
+): CallReading['state'] | null {
+  const { category, channel, ongoing, urgent, ticker } = shape;
+  const { answer, end } = buttons;
+  const filedAsCall = category === 'call' || CALL_CHANNEL.test(channel) || fromDialer;
+  if (category === 'missed_call' || !(filedAsCall || provesCall(shape, buttons))) return null;
+
+  const live = ongoing || urgent;
+  const over = BESIDE_CALLS_CHANNEL.test(channel) || saysOfCall(shape, 'callOver');
+  if (over && !(live && end)) return null;
+  if (answer && (end || live)) return 'ringing';
+  if (live && ringsWithoutAnswer(shape, end)) return 'ringing';
+  return ongoing && (end || ticker || describesCall(shape)) ? 'active' : null;
+}
