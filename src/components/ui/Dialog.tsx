@@ -44,17 +44,17 @@ export function Dialog({ title, message, actions, onClose, children }: DialogPro
               </Text>
               {!!message && <Text tone="muted">{message}</Text>}
               {children}
-              <View style={styles.actions}>
-                {actions.map((action, index) => (
-                  <Button
-                    key={action.label}
-                    small
-                    kind={index === actions.length - 1 ? 'primary' : 'quiet'}
-                    {...action}
-                  />
-                ))}
-              </View>
             </ScrollView>
+            <View style={styles.actions}>
+              {actions.map((action, index) => (
+                <Button
+                  key={action.label}
+                  small
+                  kind={index === actions.length - 1 ? 'primary' : 'quiet'}
+                  {...action}
+                />
+              ))}
+            </View>
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -78,12 +78,14 @@ const useStyles = paletteStyles((palette) => ({
     borderColor: palette.hairline,
     backgroundColor: palette.raised,
   },
-  content: { padding: SPACE.xl, paddingBottom: SPACE.lg, gap: SPACE.md },
+  content: { padding: SPACE.xl, paddingBottom: SPACE.md, gap: SPACE.md },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: SPACE.sm,
     paddingTop: SPACE.sm,
+    paddingBottom: SPACE.lg,
+    paddingHorizontal: SPACE.xl,
   },
 }));

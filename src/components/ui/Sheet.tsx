@@ -106,5 +106,5 @@ const useStyles = paletteStyles((palette) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: palette.track,
   },
-  title: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  title: { paddingHorizontal: SPACE.lg, marginBottom: SPACE.sm },
 }));
