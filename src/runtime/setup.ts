@@ -3,6 +3,7 @@ import { fitToCamera } from '@/island/fitToCamera';
 import { isLandscape } from '@/island/queue/conditions';
 import { watch } from '@/lib/readable';
 import type { VitalPermission } from '@/phone';
+import { DEFAULT_LOOK, sameLook } from '@/stores/look';
 import type { Setup } from '@/stores/setup';
 
 /** The permissions whose loss gets a banner and a notice. */
@@ -18,7 +19,8 @@ export function followSetup({ phone, facts, stores: { settings, setup }, own }: 
     watch([facts.screen], () => {
       const screen = facts.screen.getState();
       if (setup.getState().fittedToCamera || isLandscape(screen)) return;
-      settings.setState(fitToCamera(settings.getState(), screen));
+      const look = settings.getState();
+      if (sameLook(look, DEFAULT_LOOK)) settings.setState(fitToCamera(look, screen));
       setup.setState({ fittedToCamera: true });
     }),
   );
