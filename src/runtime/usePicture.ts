@@ -4,8 +4,11 @@ import type { PictureId } from '@/phone';
 
 import { useRuntime } from './useRuntime';
 
-/** The picture's `data:` URI; null while it loads and if there is none. */
-export function usePicture(id: PictureId | null | undefined): string | null {
+/** The picture's `data:` URI, or null. While it loads, `holdLast` gives the one before it. */
+export function usePicture(
+  id: PictureId | null | undefined,
+  { holdLast = false }: { holdLast?: boolean } = {},
+): string | null {
   const { pictures } = useRuntime();
   const [loaded, setLoaded] = useState<{ id: PictureId; uri: string | null } | null>(null);
 
@@ -19,5 +22,6 @@ export function usePicture(id: PictureId | null | undefined): string | null {
   }, [id, pictures]);
 
   if (!id) return null;
-  return loaded?.id === id ? loaded.uri : pictures.peek(id);
+  if (loaded?.id === id) return loaded.uri;
+  return pictures.peek(id) ?? (holdLast && loaded ? loaded.uri : null);
 }
