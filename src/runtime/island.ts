@@ -63,8 +63,12 @@ export function startIsland(context: ModuleContext): Island {
     );
   }
 
+  const input = connectInput(queue, phone, own);
+  // While the island holds the keyboard, no other app can have it.
+  own(foregroundApp.subscribe(() => void input.setTyping(false)));
+
   return {
-    ...connectInput(queue, phone, own),
+    ...input,
     scene: queue.scene,
     showSample: (kind) =>
       queue.change(({ lineup, now }) => {

@@ -111,6 +111,11 @@ describe('a draft', () => {
     expect(view).toMatchObject({ order: [], sent: ['reply message On my way'] });
   });
 
+  it('gives the keyboard up when another app comes to the front', async () => {
+    await play({ device: { foreground: 'org.example.notes' } });
+    expect([sim.window.getState().focusable, drafts()]).toEqual([false, ['On my way']]);
+  });
+
   it('can be discarded', async () => {
     expect(await play({ press: 'discard' })).toMatchObject({ order: [], sent: [] });
   });
