@@ -147,6 +147,13 @@ test('the entry registers the surface that the service starts', () => {
   expect(read('index.ts')).toContain(`registerComponent('${surface}'`);
 });
 
+test('Reanimated keeps settled styles itself, since no timer runs to hand them to React', () => {
+  const flag = 'FORCE_REACT_RENDER_FOR_SETTLED_ANIMATIONS';
+  const known = read('node_modules/react-native-reanimated/src/featureFlags/staticFlags.json');
+  expect(JSON.parse(known)).toHaveProperty(flag);
+  expect(JSON.parse(read(copy, 'package.json')).reanimated.staticFeatureFlags[flag]).toBe(false);
+});
+
 test('releases are signed from the environment, and the launcher has a themed icon', () => {
   expect(read(generated, 'app/build.gradle')).toMatch(/signingConfigs\.debug[^]+EYOT_KEYSTORE/);
   expect(read(generated, 'app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml')).toContain(
