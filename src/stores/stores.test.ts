@@ -173,6 +173,11 @@ describe('writing', () => {
     await settle();
     expect(stores.saving.status.getState().failed).toBe(true);
 
+    stores.saving.dismissFailure();
+    expect(stores.saving.status.getState().failed).toBe(false);
+    await stores.saving.flush();
+    expect(stores.saving.status.getState().failed).toBe(true);
+
     sim.set({ storageFails: false });
     act(stores);
     await settle();

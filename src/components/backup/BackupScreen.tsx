@@ -9,7 +9,7 @@ import { useRuntime } from '@/runtime/useRuntime';
 import { dataOf } from '@/stores';
 
 import { Contents } from './Contents';
-import { ImportSheet } from './ImportSheet';
+import { ImportReview } from './ImportReview';
 
 interface Failure {
   title: string;
@@ -52,6 +52,20 @@ export function BackupScreen(): ReactNode {
     say('Backup imported');
   }
 
+  if (offered) {
+    return (
+      <ImportReview
+        {...offered}
+        onCancel={() => setOffered(null)}
+        onImport={() =>
+          importBackup(runtime, offered.backup)
+            .finally(() => setOffered(null))
+            .then(imported, failWith(NOT_SAVED))
+        }
+      />
+    );
+  }
+
   return (
     <Screen
       title="Backup"
@@ -81,17 +95,6 @@ export function BackupScreen(): ReactNode {
       >
         <Contents lines={summarise(own)} />
       </Section>
-      {offered && (
-        <ImportSheet
-          {...offered}
-          onClose={() => setOffered(null)}
-          onImport={() =>
-            importBackup(runtime, offered.backup)
-              .finally(() => setOffered(null))
-              .then(imported, failWith(NOT_SAVED))
-          }
-        />
-      )}
       {failure && (
         <Dialog
           {...failure}

@@ -22,7 +22,10 @@ export function StorageNotice(): ReactNode {
         tone="danger"
         title="Couldn’t save your changes"
         message="They work for now, but a restart would lose them. Free up some storage, then try again."
-        actions={[{ label: 'Try saving again', text: 'Try again', onPress: retry }]}
+        actions={[
+          { label: 'Try saving again', text: 'Try again', onPress: retry },
+          { label: 'Later', onPress: saving.dismissFailure },
+        ]}
       />
     );
   }

@@ -28,6 +28,8 @@ export interface Saving<All> {
   flush(): Promise<boolean>;
   /** Changes several stores once all of it is stored. If it rejects, nothing has changed. */
   replace(changes: Partial<All>): Promise<void>;
+  /** The changes go on waiting, and the next write that fails is news again. */
+  dismissFailure(): void;
   dismissSetAside(): void;
 }
 
@@ -112,6 +114,7 @@ export async function openSavedStores<All extends Record<string, object>>(
         () => changed.forEach((one) => one.takeWritten(one.data)),
       );
     },
+    dismissFailure: () => status.setState({ failed: false }),
     dismissSetAside() {
       dismissed.setState({ keys: keysAside });
       status.setState({ setAside: [] });
