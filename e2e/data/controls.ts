@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import type { StoredData, StoreName } from '../../src/stores';
 import { expect, type PhonePage } from '../support';
@@ -34,6 +34,9 @@ export function stored<Name extends StoreName>(phone: PhonePage, name: Name) {
 export async function slide(phone: PhonePage, label: string, wanted: number) {
   const slider = control(phone, 'slider', label);
   const shown = async () => {
+    await slider.evaluate(
+      () => new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn))),
+    );
     const words = await slider.locator('xpath=ancestor::*[normalize-space()][1]').innerText();
     return parseFloat(words.replace(label, '').replace('−', '-'));
   };

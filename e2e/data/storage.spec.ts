@@ -65,6 +65,7 @@ test('a backup is shown first, survives a restart and exports as it came', async
 
 test('a backup that is damaged, or cannot be saved, changes nothing', async ({ phone }) => {
   await phone.open({ route: '/backup', clock: 'still' });
+  await phone.run(({ sim }) => sim.set({ reduceMotion: true }));
   const before = await stored(phone, 'settings');
   await pick(phone, JSON.stringify({ ...backup, theme: { theme: 'neon', accent: 'rose' } }));
   await expectText(phone, 'Eyot cannot use "neon" for theme.theme');
