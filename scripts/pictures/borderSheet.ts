@@ -1,13 +1,10 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
-
 import { BORDER_STYLES } from '@/borders/catalogue';
 import { outlinePath, type Outline } from '@/borders/outline';
 import { paintBorder } from '@/borders/paintBorder';
 
 import { headlessSkia } from './headlessSkia';
+import { LABEL_FONT } from './labels';
 
-const FONT_FILE = '@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf';
 const MARGIN = 20;
 const LABEL_HEIGHT = 14;
 
@@ -37,9 +34,7 @@ export async function borderSheet(options: Partial<typeof DEFAULTS> = {}): Promi
     Math.ceil((columns * cellWidth + MARGIN) * scale),
     Math.ceil((Math.ceil(styles.length / columns) * cellHeight + MARGIN) * scale),
   );
-  const fontData = Skia.Data.fromBytes(
-    readFileSync(createRequire(import.meta.url).resolve(FONT_FILE)),
-  );
+  const fontData = Skia.Data.fromBytes(LABEL_FONT);
   const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(fontData);
   if (!surface || !typeface) throw new Error('Skia could not set up the border sheet');
 
