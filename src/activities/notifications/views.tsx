@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { findControl } from '@/island/activity';
+import { Crossfade } from '@/island/view/Crossfade';
 import {
   Avatar,
   ControlRow,
@@ -40,8 +41,17 @@ function SmallIcon({ activity, slot }: SlotProps<NotificationPayload>): ReactNod
   return <AppIcon id={activity.payload.appIcon} size={slot.size} />;
 }
 
-function Trailing({ wording, slot }: SlotProps<NotificationPayload>): ReactNode {
-  return <SlotText slot={slot}>{wording.value}</SlotText>;
+/** While the preview line names the sender, this names the app. */
+function Trailing({ wording, slot, announced }: SlotProps<NotificationPayload>): ReactNode {
+  return (
+    <Crossfade id={announced ? 'app' : 'sender'}>
+      <View style={styles.name}>
+        <SlotText slot={slot} quiet={announced}>
+          {announced ? wording.source : wording.value}
+        </SlotText>
+      </View>
+    </Crossfade>
+  );
 }
 
 function Sender({ payload, name }: { payload: NotificationPayload; name: string }): ReactNode {
@@ -90,6 +100,7 @@ export const notificationViews: ActivityViews<NotificationPayload> = {
 };
 
 const styles = StyleSheet.create({
+  name: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   badge: { position: 'absolute', right: -4, bottom: -4 },
   reply: { flexDirection: 'row', gap: 8, marginVertical: -TARGET_INSET },
 });

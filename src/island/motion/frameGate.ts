@@ -11,8 +11,8 @@ export type RequestFrame = (run: (timestamp: number) => void) => void;
 
 /** Asks the phone for frames exactly as long as something needs them. */
 export interface FrameGate {
-  /** Holds frames until a change, and the motion that it starts, are on the screen. */
-  show(motionMs?: number): Promise<void>;
+  /** Holds frames until a change and its motion are on the screen. False if none came. */
+  show(motionMs?: number): Promise<boolean>;
   /** Holds frames until released. */
   hold(): Unsubscribe;
 }
@@ -22,7 +22,7 @@ interface Wait {
   /** Counted from the first frame, however late the phone delivers that. */
   endsAt: number | null;
   framesLeft: number;
-  done(): void;
+  done(shown: boolean): void;
 }
 
 export function createFrameGate(
@@ -45,9 +45,9 @@ export function createFrameGate(
     frameRequested = true;
   }
 
-  function finish(wait: Wait): void {
+  function finish(wait: Wait, shown: boolean): void {
     waits.delete(wait);
-    wait.done();
+    wait.done(shown);
   }
 
   function onFrame(timestamp: number): void {
@@ -55,7 +55,7 @@ export function createFrameGate(
     alive = true;
     for (const wait of waits) {
       wait.endsAt ??= timestamp + wait.motionMs;
-      if (timestamp >= wait.endsAt && --wait.framesLeft === 0) finish(wait);
+      if (timestamp >= wait.endsAt && --wait.framesLeft === 0) finish(wait, true);
     }
     tell();
   }
@@ -67,11 +67,11 @@ export function createFrameGate(
 
   function checkForStall(): void {
     if (alive) return watchForStall();
-    waits.forEach(finish);
+    waits.forEach((wait) => finish(wait, false));
     tell();
   }
 
-  function show(motionMs = 0): Promise<void> {
+  function show(motionMs = 0): Promise<boolean> {
     return new Promise((done) => {
       if (waits.size === 0) watchForStall();
       else alive = true;

@@ -32,7 +32,14 @@ function start(overlay = {}) {
   }
 
   const area = () => sim.window.getState().area;
-  return { ...openIslandWindow(phone, (run) => waiting.push(run)), sim, needed, area, pass, waiting };
+  return {
+    ...openIslandWindow(phone, (run) => waiting.push(run)),
+    sim,
+    needed,
+    area,
+    pass,
+    waiting,
+  };
 }
 
 describe('frames', () => {
@@ -64,8 +71,7 @@ describe('frames', () => {
     const { gate, pass, needed } = start();
     const shown = gate.show(320);
     await pass(2100, { screenOn: false });
-    await shown;
-    expect(needed()).toBe(false);
+    expect([await shown, needed()]).toEqual([false, false]);
   });
 
   test('frames last until every hold is released', async () => {
@@ -141,6 +147,18 @@ describe('room', () => {
     expect(area().touchable).toEqual([]);
     await pass(500);
     expect([area(), needed()]).toEqual([null, false]);
+  });
+
+  test('after the screen was off, the window stays shut until old content has been replaced', async () => {
+    const { makeRoom, pass, area } = await showing(CARD);
+    makeRoom(null, 0, () => {});
+    expect(area()).toBeNull();
+    await pass(5000, { screenOn: false });
+    makeRoom(PILL, 0, () => {});
+    await pass(FRAME_MS);
+    expect(area()).toBeNull();
+    await pass(100);
+    expect(area()).toEqual(PILL);
   });
 
   test('one that starts hidden still tells the phone', async () => {

@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 
 import { ACTIVITY_MODULES } from '@/activities/registry';
 
-import { nextTickOf } from './ticks';
+import { createSimulatedPhone } from '../../../dev/phone';
+import { followTicks, nextTickOf } from './ticks';
 
 const { music, alarms, battery } = ACTIVITY_MODULES;
 
@@ -17,4 +18,22 @@ test('a countdown keeps its own beat', () => {
 
 test('progress that time does not move needs no tick', () => {
   expect(nextTickOf(battery.preview(0), 0, false, true)).toBeNull();
+});
+
+test('ticks catch up with one that was missed, follow each other, and stop', async () => {
+  const sim = createSimulatedPhone();
+  const start = sim.clock.now();
+  const timer = alarms.preview(start);
+  const ticks = [];
+  await sim.clock.advance(1500);
+  const stop = followTicks(
+    sim.phone.clock,
+    start,
+    (now) => nextTickOf(timer, now, false, false),
+    (now) => ticks.push(now - start),
+  );
+  await sim.clock.advance(2000);
+  stop();
+  await sim.clock.advance(5000);
+  expect(ticks).toEqual([1500, 2000, 3000]);
 });

@@ -1,5 +1,7 @@
+import { movableDeadline } from '@/lib/deadline';
 import { clamp } from '@/lib/numbers';
 import { MINUTE, SECOND } from '@/lib/time';
+import type { Clock, Unsubscribe } from '@/phone';
 
 import type { Activity } from '../activity';
 
@@ -19,4 +21,25 @@ export function nextTickOf(
   const perSecond = Math.abs(progressAt(now + SECOND) - progressAt(now));
   if (!(perSecond > 0)) return null;
   return now + Math.round(clamp(SECOND / (perSecond * RIM_STEPS), SECOND, MINUTE));
+}
+
+/** Runs `onTick` at each moment that `nextAfter` names. A slow render cannot hold the next one up. */
+export function followTicks(
+  clock: Clock,
+  since: number,
+  nextAfter: (now: number) => number | null,
+  onTick: (now: number) => void,
+): Unsubscribe {
+  const wakeAt = movableDeadline(clock, tick);
+
+  function tick(): void {
+    const now = clock.now();
+    onTick(now);
+    wakeAt(nextAfter(now));
+  }
+
+  const first = nextAfter(since);
+  if (first !== null && first <= clock.now()) tick();
+  else wakeAt(first);
+  return () => wakeAt(null);
 }

@@ -12,6 +12,8 @@ export function createWindowKeeper(overlay: Pick<Overlay, 'setArea'>, gate: Fram
   let answer = Promise.resolve();
   /** What the window is known to show, whatever it is still working on. */
   let certain: Rect | null = null;
+  /** It hid with the screen off, so its views still hold what they showed, private text included. */
+  let stale = false;
   let moves = 0;
 
   function ask(area: OverlayArea | null): Promise<void> {
@@ -33,6 +35,10 @@ export function createWindowKeeper(overlay: Pick<Overlay, 'setArea'>, gate: Fram
 
   return async (area, motionMs, start) => {
     const move = ++moves;
+    if (!area) stale = true;
+    if (area && stale && asked === null) await gate.show();
+    if (move !== moves) return;
+
     const before = motionMs > 0 ? asked?.drawn : undefined;
     const meanwhile = before
       ? { drawn: union(before, area?.drawn ?? before), touchable: area?.touchable ?? [] }
@@ -41,7 +47,9 @@ export function createWindowKeeper(overlay: Pick<Overlay, 'setArea'>, gate: Fram
     if (area && !(certain && contains(certain, area.drawn))) await enlarged;
     if (move !== moves) return;
     start();
-    await gate.show(motionMs);
-    if (move === moves) await ask(area);
+    const shown = await gate.show(motionMs);
+    if (move !== moves) return;
+    if (shown) stale = false;
+    await ask(area);
   };
 }

@@ -1,4 +1,11 @@
-import { createContext, use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffectEvent,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
@@ -8,8 +15,7 @@ import Animated, {
   withTiming,
   type DerivedValue,
 } from 'react-native-reanimated';
-
-import { useRuntime } from '@/runtime/useRuntime';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { FrameGateContext, useFramesToShow } from '../motion/useFrames';
 import { useMotionMs } from '../motion/useMotionMs';
@@ -34,16 +40,27 @@ export function useFade(): Fade {
   return fade;
 }
 
-function Fading({ leaving, side, children }: Omit<Fade, 'opacity'> & Content): ReactNode {
+interface FadingProps extends Omit<Fade, 'opacity'> {
+  onGone(): void;
+  children: ReactNode;
+}
+
+function fadeTo(target: number, duration: number, onEnd: () => void): number {
+  const { easing } = target === 0 ? LEAVING : ARRIVING;
+  return withTiming(target, { duration, easing, reduceMotion: ReduceMotion.Never }, (finished) => {
+    if (finished) scheduleOnRN(onEnd);
+  });
+}
+
+function Fading({ leaving, side, onGone, children }: FadingProps): ReactNode {
   const gate = use(FrameGateContext);
-  const { ms, easing } = leaving ? LEAVING : ARRIVING;
-  const duration = useMotionMs(ms);
+  const duration = useMotionMs(leaving ? LEAVING.ms : ARRIVING.ms);
   const opacity = useSharedValue(duration > 0 ? 0 : 1);
+  const gone = useEffectEvent(onGone);
   useLayoutEffect(() => {
-    const config = { duration, easing, reduceMotion: ReduceMotion.Never };
-    opacity.set(withTiming(leaving ? 0 : 1, config));
+    opacity.set(fadeTo(leaving ? 0 : 1, duration, () => leaving && gone()));
     void gate?.show(duration);
-  }, [gate, opacity, leaving, duration, easing]);
+  }, [gate, opacity, leaving, duration]);
   const style = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View aria-hidden={leaving} style={[leaving ? styles.leaving : styles.layer, style]}>
@@ -52,19 +69,15 @@ function Fading({ leaving, side, children }: Omit<Fade, 'opacity'> & Content): R
   );
 }
 
-interface Content {
-  children: ReactNode;
-}
-
-interface CrossfadeProps extends Content {
+interface CrossfadeProps {
   /** Content under a new id fades in while the last fades out as it was. Null is no content. */
   id: string | null;
   /** 1 if the new content is the next page, -1 if the previous. */
   turn?: number;
+  children: ReactNode;
 }
 
 export function Crossfade({ id, turn = 0, children }: CrossfadeProps): ReactNode {
-  const { clock } = useRuntime().phone;
   const leavingMs = useMotionMs(LEAVING.ms);
   const [last, setLast] = useState({ id, children });
   const [leaving, setLeaving] = useState<(typeof last)[]>([]);
@@ -73,17 +86,18 @@ export function Crossfade({ id, turn = 0, children }: CrossfadeProps): ReactNode
     const others = [...leaving, last].filter((each) => each.id !== null && each.id !== id);
     setLeaving(leavingMs > 0 ? others.slice(-MOST_LEAVING) : []);
   }
-  useEffect(() => {
-    if (leaving.length > 0)
-      return clock.schedule(clock.now() + leavingMs * 3, () => setLeaving([]));
-  }, [clock, leaving, leavingMs]);
   useFramesToShow();
 
   const layers = [...leaving.filter((each) => each.id !== id), { id, children }];
   return layers.map(
     (layer) =>
       layer.id !== null && (
-        <Fading key={layer.id} leaving={layer.id !== id} side={layer.id === id ? turn : -turn}>
+        <Fading
+          key={layer.id}
+          leaving={layer.id !== id}
+          side={layer.id === id ? turn : -turn}
+          onGone={() => setLeaving((all) => all.filter((each) => each.id !== layer.id))}
+        >
           {layer.children}
         </Fading>
       ),
@@ -91,6 +105,6 @@ export function Crossfade({ id, turn = 0, children }: CrossfadeProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'auto' },
   leaving: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -104,7 +104,7 @@ export function Island({ shown, look, screen, host }: IslandProps): ReactNode {
           <TypingContext value={typing}>
             <PaintingsContext value={paintings}>
               <ShellContext value={{ shape, pullX, showsProgress }}>
-                <Animated.View style={[styles.viewport, visible]}>
+                <Animated.View style={[StyleSheet.absoluteFill, visible]}>
                   <IslandCanvas look={look} shape={painted} camera={camera} store={paintings} />
                   <Animated.View style={[styles.screen, { width, height }, framed]}>
                     <GestureDetector gesture={gesture}>
@@ -133,13 +133,11 @@ export function Island({ shown, look, screen, host }: IslandProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  viewport: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   screen: {
     position: 'absolute',
     left: 0,
     top: 0,
     transformOrigin: '0% 0%',
-    pointerEvents: 'box-none',
   },
   pill: { position: 'absolute', overflow: 'hidden' },
 });

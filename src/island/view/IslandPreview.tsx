@@ -37,7 +37,8 @@ export function IslandPreview({ look, kind, state, looping }: IslandPreviewProps
   const { phone, facts } = useRuntime();
   const screen = upright(useStore(facts.screen));
   const [viewport, setViewport] = useState<Size | null>(null);
-  const front = ACTIVITY_MODULES[kind].preview(phone.clock.now());
+  const uses24Hour = useStore(facts.system, (system) => system.uses24Hour);
+  const front = ACTIVITY_MODULES[kind].preview(phone.clock.now(), uses24Hour);
   return (
     <View
       aria-hidden

@@ -25,8 +25,8 @@ function PlacedIsland({ shown, makeRoom }: { shown: Shown; makeRoom: MakeRoom })
     input: island,
     makeRoom,
     frame: () => ({ left, top, zoom: 1 }),
-    // A morph cannot carry over to a canvas that has moved or to a screen that has turned.
-    cut: [left, top, screen.width, screen.height].join(),
+    // A morph cannot carry over to a canvas that has moved, or a screen that turned or slept.
+    cut: [left, top, screen.width, screen.height, screen.on].join(),
     drawsCamera: false,
   };
   return (
@@ -62,6 +62,6 @@ export function OverlayIsland(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, pointerEvents: 'box-none' },
-  canvas: { position: 'absolute', pointerEvents: 'box-none' },
+  screen: { flex: 1 },
+  canvas: { position: 'absolute' },
 });

@@ -20,6 +20,8 @@ export interface Slot {
 
 export interface SlotProps<Payload> extends ActivityProps<Payload> {
   slot: Slot;
+  /** The activity's own preview line is showing under the slot. */
+  announced?: boolean;
 }
 
 export interface CardProps<Payload> extends ActivityProps<Payload> {

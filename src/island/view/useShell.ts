@@ -8,7 +8,7 @@ import { useRuntime } from '@/runtime/useRuntime';
 import type { Activity } from '../activity';
 import { resisted, type Shape } from '../geometry/pose';
 import { rightOf } from '../geometry/rect';
-import { nextTickOf } from '../motion/ticks';
+import { followTicks, nextTickOf } from '../motion/ticks';
 import { useFramesToShow } from '../motion/useFrames';
 import { useFade } from './Crossfade';
 import { useIslandInput } from './useIsland';
@@ -57,14 +57,18 @@ export function useMoment(activity: Activity, expanded: boolean): Moment {
   const { showsProgress } = useShell();
   const { leaving } = useFade();
   const ticking = useIslandInput() !== null && !leaving;
-  const [{ now, of }, setTick] = useState(() => ({ now: clock.now(), of: activity }));
-  if (of !== activity) setTick({ now: clock.now(), of: activity });
+  const [{ of, since }, setUpdate] = useState(() => ({ of: activity, since: clock.now() }));
+  const [now, setNow] = useState(since);
+  if (of !== activity) {
+    const updatedAt = clock.now();
+    setUpdate({ of: activity, since: updatedAt });
+    setNow(updatedAt);
+  }
 
-  const due = ticking ? nextTickOf(activity, now, expanded, showsProgress) : null;
   useEffect(() => {
-    if (due === null) return;
-    return clock.schedule(due, () => setTick({ now: Math.max(clock.now(), due), of: activity }));
-  }, [activity, clock, due]);
+    if (!ticking) return;
+    return followTicks(clock, since, (at) => nextTickOf(of, at, expanded, showsProgress), setNow);
+  }, [clock, of, since, ticking, expanded, showsProgress]);
   useFramesToShow();
   return { now, progress: showsProgress ? (activity.progress?.(now) ?? null) : null };
 }

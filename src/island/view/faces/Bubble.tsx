@@ -64,7 +64,13 @@ export function Bubble({ activity, size, onPressed }: BubbleProps<Activity | nul
     };
   });
   return (
-    <Animated.View style={[styles.bubble, { width: size, height: size }, riding]}>
+    <Animated.View
+      style={[
+        styles.bubble,
+        { width: size, height: size, pointerEvents: activity ? 'auto' : 'none' },
+        riding,
+      ]}
+    >
       <Crossfade id={activity?.id ?? null}>
         {activity && (
           <Contained retryOn={activity}>
@@ -77,6 +83,6 @@ export function Bubble({ activity, size, onPressed }: BubbleProps<Activity | nul
 }
 
 const styles = StyleSheet.create({
-  bubble: { position: 'absolute', left: 0, top: 0, pointerEvents: 'box-none' },
+  bubble: { position: 'absolute', left: 0, top: 0 },
   face: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -22,6 +22,7 @@ interface CompactFaceProps {
   activity: Activity;
   layout: CompactLayout;
   standing: Standing;
+  announced: boolean;
 }
 
 function waveformOf(activity: Activity, layout: CompactLayout): Waveform | null {
@@ -34,7 +35,12 @@ function waveformOf(activity: Activity, layout: CompactLayout): Waveform | null 
   return { rect: { ...own, x, y }, playing: scenery.isPlaying(activity) };
 }
 
-export function CompactFace({ activity, layout, standing }: CompactFaceProps): ReactNode {
+export function CompactFace({
+  activity,
+  layout,
+  standing,
+  announced,
+}: CompactFaceProps): ReactNode {
   const { outline, leading, trailing, pictureSize } = layout;
   const input = useIslandInput();
   const { now, progress } = useMoment(activity, false);
@@ -47,7 +53,7 @@ export function CompactFace({ activity, layout, standing }: CompactFaceProps): R
 
   const { Leading, Trailing } = viewsOf(activity);
   const wording = activity.wording(now);
-  const shared = { activity, wording, now };
+  const shared = { activity, wording, now, announced };
   const slotOf = (width: number) => ({ width, size: Math.min(pictureSize, Math.floor(width)) });
   return (
     <Animated.View

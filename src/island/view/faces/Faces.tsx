@@ -19,7 +19,7 @@ interface FacesProps {
 }
 
 function FrontFace({ shown, layout: { compact, card }, onCardHeight }: FacesProps): ReactNode {
-  const { state, front, pageIndex, pageCount, redDot, failure } = shown;
+  const { state, front, pageIndex, pageCount, redDot, failure, previewLine } = shown;
   const standing = { expanded: card !== null, pageIndex, pageCount, redDot };
   const bare = <BareFace state={state} standing={standing} />;
   if (front && card) {
@@ -33,7 +33,12 @@ function FrontFace({ shown, layout: { compact, card }, onCardHeight }: FacesProp
   if (!front || !compact) return bare;
   return (
     <Contained retryOn={front} fallback={bare}>
-      <CompactFace activity={front} layout={compact} standing={standing} />
+      <CompactFace
+        activity={front}
+        layout={compact}
+        standing={standing}
+        announced={previewLine === front.previewLine}
+      />
     </Contained>
   );
 }
