@@ -1,3 +1,4 @@
+import { clamp } from '@/lib/numbers';
 import type { Clock } from '@/phone';
 
 /** 08:00 UTC on a Friday. */
@@ -23,10 +24,9 @@ interface Deadline {
   run(): void;
 }
 
-type Waker = (delayMs: number | null, wake: () => void) => void;
-
-function createClock(base: () => number, wakeIn: Waker): MovableClock {
+function createClock(base: () => number, flows: boolean): MovableClock {
   const deadlines = new Set<Deadline>();
+  let timeout: ReturnType<typeof setTimeout> | undefined;
   let offset = 0;
   const now = (): number => base() + offset;
 
@@ -38,7 +38,10 @@ function createClock(base: () => number, wakeIn: Waker): MovableClock {
 
   function arm(): void {
     const next = earliest();
-    wakeIn(next ? next.at - now() : null, () => void advance(0));
+    clearTimeout(timeout);
+    // Even while time stands still, a deadline that is set in the past has to run.
+    if (!next || (!flows && next.at > now())) return;
+    timeout = setTimeout(() => void advance(0), clamp(next.at - now(), 0, LONGEST_TIMEOUT_MS));
   }
 
   async function advance(ms: number): Promise<void> {
@@ -75,20 +78,10 @@ function createClock(base: () => number, wakeIn: Waker): MovableClock {
 
 /** Stands still until it is moved. */
 export function createVirtualClock(start: number = VIRTUAL_START): MovableClock {
-  return createClock(
-    () => start,
-    () => {},
-  );
+  return createClock(() => start, false);
 }
 
 /** Follows the wall clock, and can be moved on from it. */
 export function createRealClock(): MovableClock {
-  let timeout: ReturnType<typeof setTimeout> | undefined;
-  return createClock(
-    () => Date.now(),
-    (delayMs, wake) => {
-      clearTimeout(timeout);
-      if (delayMs !== null) timeout = setTimeout(wake, Math.min(delayMs, LONGEST_TIMEOUT_MS));
-    },
-  );
+  return createClock(() => Date.now(), true);
 }

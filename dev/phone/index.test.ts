@@ -58,6 +58,12 @@ describe('the clock', () => {
     expect(times).toEqual([100]);
   });
 
+  test('runs a deadline that is already past without being moved', async () => {
+    const clock = createVirtualClock(100);
+    const ranAt = new Promise((resolve) => clock.schedule(10, () => resolve(clock.now())));
+    expect(await ranAt).toBe(100);
+  });
+
   test('holds Eyot’s deadlines until the screen comes on', async () => {
     const sim = permitted({ screenOn: false });
     const times = [];
