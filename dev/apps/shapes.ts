@@ -6,7 +6,6 @@ import { avatarOf } from './people';
 export interface Shape {
   id: string;
   app: string;
-  now: number;
   notification: RawNotification & { hasLargeIcon?: boolean };
   expect: { kind: string };
 }
@@ -28,9 +27,10 @@ function largeIconOf({ notification: { title, text, hasMediaSession }, expect }:
 
 /** The shape as if it had been posted at `now`. */
 export function shapeAt(shape: Shape, now: number): RawNotification {
+  const shift = now - shape.notification.postedAt;
   const { hasLargeIcon, ...notification }: Shape['notification'] = JSON.parse(
     JSON.stringify(shape.notification),
-    (field, value) => (TIME_FIELDS.includes(field) && value ? value + now - shape.now : value),
+    (field, value) => (TIME_FIELDS.includes(field) && value ? value + shift : value),
   );
   return hasLargeIcon ? { ...notification, largeIcon: largeIconOf(shape) } : notification;
 }

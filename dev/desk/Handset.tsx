@@ -40,11 +40,14 @@ export function Handset(): ReactNode {
     (room.height - MARGIN * 2) / height,
     (room.width * LARGEST_SHARE_OF_WIDTH) / width,
   );
+  // Playwright misplaces clicks under the `scale` property, and skips its check for a covering
+  // element under any transform.
+  const transform = scale < 1 ? `scale(${scale})` : undefined;
 
   return (
-    <aside className="stand" aria-label="Simulated phone">
+    <aside className="stand" data-turned={width > height} aria-label="Simulated phone">
       <div style={{ width: width * scale, height: height * scale }}>
-        <div className="handset" style={{ padding: BEZEL, scale }}>
+        <div className="handset" style={{ padding: BEZEL, transform }}>
           <ScreenFrame />
         </div>
       </div>

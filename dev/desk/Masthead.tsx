@@ -52,14 +52,16 @@ export function Masthead(): ReactNode {
         <h1 className="grow">
           Eyot <span>on a simulated phone</span>
         </h1>
-        <Action label="Open Eyot" onPress={openEyot} />
-        <Action label="Restart process" onPress={restart} />
-        <Action
-          label="Crash"
-          onPress={() => sim.crash(new Error('Raised from the desk')).then(restart)}
-        />
-        <Action label="Clear data" onPress={clearData} />
-        <Action label="Fresh install" onPress={installAfresh} />
+        <div className="chips">
+          <Action label="Open Eyot" onPress={openEyot} />
+          <Action label="Restart process" onPress={restart} />
+          <Action
+            label="Crash"
+            onPress={() => sim.crash(new Error('Raised from the desk')).then(restart)}
+          />
+          <Action label="Clear data" onPress={clearData} />
+          <Action label="Fresh install" onPress={installAfresh} />
+        </div>
       </div>
       <div className="card line guide">
         {runtime ? <Guide runtime={runtime} /> : 'Starting Eyot…'}

@@ -43,14 +43,14 @@ export function PhonePanel(): ReactNode {
         <FactToggle label="Screen off" fact="screenOn" inverted />
         <FactToggle label="Airplane mode" fact="online" inverted />
         <FactToggle label="Do Not Disturb" fact="doNotDisturb" />
-        <FactToggle label="12-hour" fact="uses24Hour" inverted />
         <FactToggle label="Battery saver" fact="batterySaver" />
         <FactToggle label="Reduce motion" fact="reduceMotion" />
       </div>
-      <Group title="Skip time" glyph="play-forward">
+      <Group title="Time" glyph="play-forward">
         {Object.entries(SKIPS).map(([label, ms]) => (
           <Action key={label} label={`+${label}`} onPress={() => sim.clock.advance(ms)} />
         ))}
+        <FactToggle label="12-hour" fact="uses24Hour" inverted />
       </Group>
       <Group title="Camera" glyph="aperture">
         <Choice value={camera} labels={CAMERAS} onChange={(to) => sim.set({ camera: to })} />

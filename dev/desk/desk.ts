@@ -10,6 +10,7 @@ import type { SimulatedPhone } from '../phone';
 import { settle } from '../phone/clocks';
 import { setUp } from '../phone/setUp';
 import { everyGrant, OWN_PACKAGE } from '../phone/state';
+import { takeStep, type Step } from '../replay/steps';
 import { createBrowserPhone } from './browserPhone';
 import type { PageOptions } from './options';
 
@@ -34,6 +35,8 @@ export interface Desk {
   /** Throws while Eyot is not running. */
   readonly runtime: Runtime;
   openEyot(route?: string): void;
+  /** Takes the steps of a scenario, as `npm run replay` does. */
+  play(steps: Step[]): Promise<void>;
   /** These four settle once Eyot is running again. */
   restart(): Promise<void>;
   clearData(): Promise<void>;
@@ -94,6 +97,9 @@ export async function createDesk(options: PageOptions): Promise<Desk> {
     openEyot(route) {
       process.setState({ link: route ?? null });
       apps.system.launch(OWN_PACKAGE);
+    },
+    async play(steps) {
+      for (const step of steps) await takeStep({ ...sim, runtime: desk.runtime }, step);
     },
     restart: () => restart(),
     clearData: () => restart(wipe),

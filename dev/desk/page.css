@@ -42,10 +42,14 @@
   padding: 12px 24px 12px 0;
   overflow-y: auto;
   font-size: 12px;
+  line-height: 1.45;
 }
 .masthead {
   display: grid;
   gap: 10px;
+}
+.masthead .chips .chips {
+  flex: 0 1 auto;
 }
 .masthead h1 {
   min-width: max-content;
@@ -89,6 +93,10 @@
   display: flex;
   flex-wrap: wrap;
   gap: 12px 16px;
+}
+/* A turned phone leaves room for one column, and the way to turn it back has to stay in view. */
+[data-turned='true'] + .desk .columns {
+  flex-wrap: wrap-reverse;
 }
 .columns > div {
   display: grid;
