@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { uuid } from 'expo-modules-core';
+import { randomUUID } from 'expo-crypto';
 import { Platform, type PlatformAndroidStatic } from 'react-native';
 
 import type { AppIdentity, Phone } from '@/phone';
@@ -30,7 +30,7 @@ export function createAndroidPhone(): Phone {
     ...overlayParts,
     ...deviceParts,
     identity,
-    newUuid: uuid.v4,
+    newUuid: randomUUID,
     notifications: { ...notificationParts.notifications, onOngoingSignal },
     media: notificationParts.media,
     pictures,
