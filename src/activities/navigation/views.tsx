@@ -6,6 +6,7 @@ import {
   Glyph,
   Headline,
   Picture,
+  PillButton,
   ProgressBar,
   SlotText,
   Tile,
@@ -46,6 +47,7 @@ function Trailing({ wording, slot }: SlotProps<NavigationPayload>): ReactNode {
 
 function Card({ activity, wording, now }: CardProps<NavigationPayload>): ReactNode {
   const done = activity.progress?.(now) ?? null;
+  const onlyControl = activity.controls.length === 1 ? activity.controls[0] : undefined;
   return (
     <>
       <Headline
@@ -54,9 +56,11 @@ function Card({ activity, wording, now }: CardProps<NavigationPayload>): ReactNo
         large={Boolean(wording.value)}
         detail={wording.title}
         detailLines={2}
-      />
+      >
+        {onlyControl && <PillButton activity={activity} control={onlyControl} />}
+      </Headline>
       {done !== null && <ProgressBar progress={done} ink="blue" />}
-      <ControlRow activity={activity} />
+      {!onlyControl && <ControlRow activity={activity} />}
     </>
   );
 }
