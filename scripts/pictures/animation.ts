@@ -1,5 +1,7 @@
 import sharp from 'sharp';
 
+import { FONTS } from '@/theme/typography';
+
 import type { Desk } from '../../dev/desk/desk';
 import { CAPTION } from './labels';
 import { ALONE_AND_STILL, bareWallpaper, newPhone, SCREEN, type Studio } from './studio';
@@ -28,8 +30,8 @@ export async function animation(studio: Studio): Promise<Buffer> {
   );
   await phone.skip(10_000);
   await bareWallpaper(phone);
-  await page.addStyleTag({
-    content: `body::after { content: '${CAPTION}'; position: fixed; top: ${CLIP.height - 24}px; left: 12px; font-size: 11px; color: #fff }`,
+  await page.frames()[1]?.addStyleTag({
+    content: `body::after { content: '${CAPTION}'; position: fixed; top: ${CLIP.height - 24}px; left: 12px; font: 11px ${FONTS.medium}; color: #fff }`,
   });
   await page.clock.pauseAt(Date.now() + 60_000);
   await page.clock.runFor(1000);
@@ -38,6 +40,7 @@ export async function animation(studio: Studio): Promise<Buffer> {
   for (const [happen, lengthMs] of STORY) {
     await phone.run(happen);
     for (let filmed = 0; filmed < lengthMs; filmed += FRAME_MS) {
+      await phone.skip(FRAME_MS);
       await page.clock.runFor(FRAME_MS);
       frames.push(await page.screenshot({ clip: CLIP }));
     }

@@ -3,7 +3,7 @@ import { outlinePath, type Outline } from '@/borders/outline';
 import { paintBorder } from '@/borders/paintBorder';
 
 import { headlessSkia } from './headlessSkia';
-import { LABEL_FONT } from './labels';
+import { CAPTION, LABEL_FONT } from './labels';
 
 const MARGIN = 20;
 const LABEL_HEIGHT = 14;
@@ -32,7 +32,7 @@ export async function borderSheet(options: Partial<typeof DEFAULTS> = {}): Promi
   const cellHeight = shape.height + 2 * MARGIN + LABEL_HEIGHT;
   const surface = Skia.Surface.Make(
     Math.ceil((columns * cellWidth + MARGIN) * scale),
-    Math.ceil((Math.ceil(styles.length / columns) * cellHeight + MARGIN) * scale),
+    Math.ceil((Math.ceil(styles.length / columns) * cellHeight + 2.5 * MARGIN) * scale),
   );
   const fontData = Skia.Data.fromBytes(LABEL_FONT);
   const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(fontData);
@@ -65,6 +65,7 @@ export async function borderSheet(options: Partial<typeof DEFAULTS> = {}): Promi
     const baseline = outline.y + shape.height + MARGIN + LABEL_HEIGHT / 2;
     canvas.drawText(style.name, outline.x + (shape.width - nameWidth) / 2, baseline, paint, font);
   });
+  canvas.drawText(CAPTION, 1.5 * MARGIN, surface.height() / scale - MARGIN / 2, paint, font);
 
   const image = surface.makeImageSnapshot();
   const png = image.encodeToBytes();

@@ -18,7 +18,7 @@ type Staging = (desk: Desk) => unknown;
 const COMPACT: Record<string, Staging> = {
   'Music, with charging in the bubble': ({ apps }) => [apps.player.play(), apps.hardware.plugIn()],
   Navigation: ({ apps }) => apps.maps.start(),
-  'Screen recording': ({ apps }) => apps.recorder.start(),
+  'Screen recording': ({ apps, sim }) => [apps.recorder.start(), sim.clock.jump(12_000)],
   Charging: ({ apps }) => apps.hardware.plugIn(),
   Bluetooth: ({ sim }) =>
     sim.set({ bluetooth: [{ address: '', name: 'Buds', kind: 'headphones', batteryPercent: 80 }] }),
@@ -36,7 +36,7 @@ const CARDS: Record<string, Staging> = {
     }),
   'A call': ({ apps }) => apps.calls.ring('dialer'),
   'A timer': ({ apps, sim }) => [apps.timers.start(600_000, 'Pasta'), sim.clock.jump(190_000)],
-  Navigation: ({ apps }) => apps.maps.start(),
+  Navigation: ({ apps }) => [apps.maps.start(), apps.maps.nextTurn()],
   'At a glance': async ({ sim }) => {
     const buds = { address: '', name: 'Buds', kind: 'headphones', batteryPercent: 80 } as const;
     sim.set({ bluetooth: [buds], nextAlarmAt: Date.parse('2027-01-16T07:00Z') });
