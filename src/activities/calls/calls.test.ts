@@ -40,11 +40,35 @@ describe('answering', () => {
   });
 });
 
-it('does not hang up by telecom while Do Not Disturb holds back a second call', async () => {
-  const blocked = ringingCall({ key: 'second', blockedByDnd: true });
-  const view = await play(activeCall(), blocked, { gesture: 'hold' }, { press: 'hangUp' });
-  expect(view).toMatchObject({ order: ['calls'], sent: ['action call 0'] });
+it('does not fall back to a button that has become Hang up', async () => {
+  let giveUp;
+  sim.phone.calls.answer = () => new Promise((_, reject) => (giveUp = reject));
+  await play(ringingCall({ actions: [{ title: 'Answer' }, { title: 'Decline' }] }));
+  const answering = play({ press: 'answer' });
+  await play(activeCall());
+  giveUp(new Error('No answer was heard'));
+  expect(await answering).toMatchObject({ state: 'compact', sent: [] });
 });
+
+it.each([
+  ['in the active call’s notification', [], 'action call 0'],
+  ['just as that is cancelled', [{ remove: 'call' }, { wait: 50 }], 'action call 0'],
+  ['after the first has ended', [{ remove: 'call' }, { wait: 2000 }], 'telecom end'],
+])('declines a second call that rings %s', async (_, steps, command) => {
+  await play(activeCall(), { wait: 60_000 }, ...steps, ringingCall(), { wait: 9000 });
+  expect((await play(ringingCall({ title: 'Oskar' }), { press: 'decline' })).sent).toEqual([
+    command,
+  ]);
+});
+
+it.each(['call', undefined])(
+  'does not hang up by telecom beside a blocked call of category %s',
+  async (category) => {
+    const blocked = ringingCall({ key: 'second', blockedByDnd: true, category });
+    const view = await play(activeCall(), blocked, { gesture: 'hold' }, { press: 'hangUp' });
+    expect(view).toMatchObject({ order: ['calls'], sent: ['action call 0'] });
+  },
+);
 
 it('declines a call that is being screened by hanging up', async () => {
   const screened = ringingCall({ ...callStyle, callType: 'screening' });

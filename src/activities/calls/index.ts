@@ -7,7 +7,7 @@ import type { Contact, PictureId } from '@/phone';
 import { inertControls } from '../controls';
 import { trackPosted } from '../feed';
 import type { ActivityModule } from '../module';
-import { callControls, trackCall, type Call } from './call';
+import { callControls, trackCalls, type Call } from './call';
 
 export interface CallPayload {
   picture: PictureId | null;
@@ -63,12 +63,12 @@ export const calls: ActivityModule<CallPayload> = {
   needs: 'notificationAccess',
 
   start({ phone, facts, stores, feed, own }, publish) {
-    const live = trackPosted(feed, trackCall);
-    const silenced = trackPosted(
-      feed,
-      ({ raw, reading }) =>
-        (reading.kind === 'ignore' && raw.blockedByDnd && raw.category === 'call') || null,
-    );
+    const live = trackCalls(feed, phone.clock);
+    const silenced = trackPosted(feed, ({ raw, reading }) => {
+      if (reading.kind !== 'ignore' || !raw.blockedByDnd) return null;
+      const fromDialer = raw.packageName === facts.system.getState().defaultDialer;
+      return raw.category === 'call' || (fromDialer && raw.flags?.includes('ongoing')) || null;
+    });
     const contacts = new Map<string, Contact | null>();
 
     function contactFor(number: string): Contact | null {
@@ -89,7 +89,7 @@ export const calls: ActivityModule<CallPayload> = {
       const { key, packageName } = call.raw;
       const { number, state } = call.reading;
       const fromDialer = packageName === facts.system.getState().defaultDialer;
-      const alone = live.getState().length + silenced.getState().length === 1;
+      const alone = !call.waiting && live.getState().length + silenced.getState().length === 1;
       const mayLookUp = granted.contacts && stores.modules.getState().calls;
       const caller =
         fromDialer && !granted.contacts
@@ -100,7 +100,7 @@ export const calls: ActivityModule<CallPayload> = {
         id: `call:${key}`,
         ruledBy: packageName,
         demandsAttention: state === 'ringing' && facts.foregroundApp.getState() !== packageName,
-        controls: callControls(phone, call, fromDialer && alone && granted.phone),
+        controls: callControls(phone, call, live, fromDialer && alone && granted.phone),
       };
     }
 
@@ -109,7 +109,12 @@ export const calls: ActivityModule<CallPayload> = {
       publish(live.getState().map(activityOf));
     }
 
-    own(watch([live, silenced, facts.access, facts.system, facts.foregroundApp], offer));
+    own(
+      watch(
+        [live, silenced, facts.access, facts.system, facts.foregroundApp, stores.modules],
+        offer,
+      ),
+    );
   },
 
   preview: () => ({
