@@ -71,6 +71,8 @@ export interface Activity<Payload = unknown> {
   onRequest?: boolean;
   previewLine?: PreviewLine;
   redDot?: boolean;
+  /** Called whenever it can be seen, in front or in the bubble. */
+  onSeen?(expanded: boolean): void;
   /** Called once its time is up or a control has dismissed it. */
   onDismissed?(): void;
 }

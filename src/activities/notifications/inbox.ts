@@ -17,6 +17,8 @@ function sameActions(a: Posted, b: Posted): boolean {
 /** The notifications that are on the island, oldest first, with their drafts. */
 export class Inbox {
   readonly notes = new Map<string, Note>();
+  /** The one whose card was opened last. Newer ones do not push it out. */
+  openedKey: string | null = null;
   private readonly news = new News();
   private editions = 0;
 
@@ -37,8 +39,10 @@ export class Inbox {
   }
 
   /** A newer message under the same key stays. */
-  drop({ raw, edition }: Note): void {
-    if (this.notes.get(raw.key)?.edition === edition) this.notes.delete(raw.key);
+  drop({ raw: { key }, edition }: Note): void {
+    if (this.notes.get(key)?.edition !== edition) return;
+    this.notes.delete(key);
+    if (this.openedKey === key) this.openedKey = null;
   }
 
   private take(posted: Posted, mayAlert: boolean, now: number): void {
@@ -48,8 +52,7 @@ export class Inbox {
 
     const isNews = this.news.take(raw);
     if (reading.kind === 'ignore') {
-      // A button must never fire another action than the one that it names.
-      if (shown && !sameActions(shown, posted)) this.withdraw(shown);
+      if (shown) this.takeQuietUpdate(shown, posted);
     } else if (isNews && mayAlert && this.mayShow(raw.packageName)) {
       const draft = shown?.draft ?? '';
       const edition = ++this.editions;
@@ -69,6 +72,15 @@ export class Inbox {
     }
   }
 
+  /** The words stay as they were announced, but the lock screen's rules for them are the latest. */
+  private takeQuietUpdate(shown: Note, update: Posted): void {
+    const { key, visibility, visibilityOverride } = update.raw;
+    const note = { ...shown, raw: { ...shown.raw, visibility, visibilityOverride } };
+    this.notes.set(key, note);
+    // A button must never fire another action than the one that it names.
+    if (!sameActions(shown, update)) this.withdraw(note);
+  }
+
   private clear(key: string): void {
     this.news.cleared(key);
     const note = this.notes.get(key);
@@ -83,7 +95,7 @@ export class Inbox {
   private trim(): void {
     for (const note of this.notes.values()) {
       if (this.notes.size <= MOST_PER_MODULE) return;
-      if (!note.draft) this.drop(note);
+      if (!note.draft && note.raw.key !== this.openedKey) this.drop(note);
     }
   }
 }

@@ -90,6 +90,9 @@ export const notifications: ActivityModule<NotificationPayload> = {
           draft: unlocked ? note.draft : '',
           setDraft,
         },
+        onSeen(expanded) {
+          if (expanded) inbox.openedKey = key;
+        },
         onDismissed() {
           inbox.drop(note);
           offer();

@@ -2,9 +2,11 @@ import { BODY_LIMIT } from '@/lib/text';
 import type { RawMessage, RawNotification } from '@/phone';
 
 const MOST_REMEMBERED = 500;
+const MOST_PER_CHAT = 8;
 
 interface Content {
-  fingerprint: string;
+  /** The latest last. */
+  fingerprints: number[];
   /** A message carries its own time, so the same words sent again differ from it. */
   timed: boolean;
 }
@@ -13,15 +15,17 @@ export function lastMessageOf({ messages }: RawNotification): RawMessage | undef
   return Array.isArray(messages) ? messages.at(-1) : undefined;
 }
 
-function contentOf(raw: RawNotification): Content {
+/** FNV-1a, so that nobody's words are kept once they have left the island. */
+function fingerprintOf(raw: RawNotification): number {
   const { title, text, bigText } = raw;
   const last = lastMessageOf(raw);
   // A chat's title is left out, since apps put the unread count in it.
   const parts = last ? [last.sender, last.text, last.at] : [title, text, bigText];
-  return {
-    fingerprint: parts.map((part) => String(part).slice(0, BODY_LIMIT)).join('\n'),
-    timed: last?.at !== undefined,
-  };
+  const words = parts.map((part) => String(part).slice(0, BODY_LIMIT)).join('\n');
+  let hash = 0x811c9dc5;
+  for (let at = 0; at < words.length; at++)
+    hash = Math.imul(hash ^ words.charCodeAt(at), 0x01000193);
+  return hash;
 }
 
 function asksToAlertOnce({ flags, messages, category }: RawNotification): boolean {
@@ -36,13 +40,18 @@ export class News {
   /** Remembers the notification, and says whether it should alert. */
   take(raw: RawNotification): boolean {
     const before = this.seen.get(raw.key);
-    const content = contentOf(raw);
+    const fingerprint = fingerprintOf(raw);
+    const timed = lastMessageOf(raw)?.at !== undefined;
+    // Deleting a chat's last message brings back the one before it, which is no news.
+    const earlier =
+      timed && before ? before.fingerprints.filter((each) => each !== fingerprint) : [];
+    const fingerprints = [...earlier, fingerprint].slice(-MOST_PER_CHAT);
     this.seen.delete(raw.key);
-    this.seen.set(raw.key, content);
+    this.seen.set(raw.key, { fingerprints, timed });
     if (this.seen.size >= MOST_REMEMBERED * 2) {
       this.seen = new Map([...this.seen].slice(-MOST_REMEMBERED));
     }
-    return !before || (before.fingerprint !== content.fingerprint && !asksToAlertOnce(raw));
+    return !before || (!before.fingerprints.includes(fingerprint) && !asksToAlertOnce(raw));
   }
 
   /** Chats are cleared and posted again as they were; anything else that comes back is new. */

@@ -29,6 +29,8 @@ describe('after one has been shown', () => {
     ['a new message from an app that alerts once', [message('a', once)], message('b', once), 1],
     ['the same notice, cleared in between', [plain('Door'), removed], plain('Door'), 1],
     ['the same message, cleared in between', [message(), removed], message(), 0],
+    ['a message uncovered by deleting the next', [message('a'), message('b')], message('a'), 0],
+    ['a notice that changes back', [plain('Open'), plain('Shut')], plain('Open'), 1],
     ['only a new unread count', [message()], message(undefined, { conversationTitle: '(2)' }), 0],
     ['an update that asks to be quiet', [plain('1 left', once)], plain('0 left', once), 0],
     ['one that was blocked', [message(undefined, { blockedByDnd: true })], message(), 0],
@@ -56,6 +58,12 @@ describe('the queue', () => {
     expect(drafts()).toEqual(['On my']);
   });
 
+  it('does not push out the card that is being read', async () => {
+    await play(message(), hold, ...flood(30));
+    expect(scene()).toMatchObject({ state: 'expanded', front: { id: 'notification:message' } });
+    expect(scene().order).toHaveLength(20);
+  });
+
   it('loses nothing to an app whose rule is off', async () => {
     const muted = { appRule: { packageName: 'muted', showOnIsland: false } };
     const view = await play(muted, ...flood(20), message('x', { packageName: 'muted' }));
@@ -67,6 +75,13 @@ describe('the preview line', () => {
   it('shows from the bubble too', async () => {
     await play(song(), message());
     expect(scene().previewLine).toEqual({ sender: 'Petra Vale', text: 'Ferry is late' });
+  });
+
+  it('goes although a draft keeps its message', async () => {
+    await play(message(), hold, { draft: 'On my' }, swipeUp, message('Hello?'), { wait: 7999 });
+    expect(scene().previewLine.text).toBe('Hello?');
+    await play({ wait: 1 });
+    expect([scene().previewLine, drafts()]).toEqual([null, ['On my']]);
   });
 
   it.each([[activeCall()], [lock], [{ settings: { notifPreviewLine: false } }]])(
@@ -159,6 +174,13 @@ describe('locking', () => {
   it('leaves a public one its text but no reply', async () => {
     const view = await play(lock, message('Rain at 9', { visibility: 'public' }));
     expect(view).toMatchObject({ text: expect.stringContaining('Rain at 9'), buttons: ['open'] });
+  });
+
+  it('obeys a silent update that makes a public one private', async () => {
+    await play(lock, message('Rain at 9', { visibility: 'public' }));
+    expect((await play(message('Rain at 9', { importance: 2 }))).text).toBe(
+      'Chat · now · Unlock to read',
+    );
   });
 
   it('never shows a secret one, even after unlocking', async () => {

@@ -23,6 +23,11 @@ export interface Queue {
   stop(): void;
 }
 
+function reportSeen({ state, front, bubble }: Scene): void {
+  if (state === 'expanded') front?.onSeen?.(true);
+  if (state === 'compact') for (const activity of [front, bubble]) activity?.onSeen?.(false);
+}
+
 /** Keeps the scene up to date with one deadline at most, and none while nothing is due. */
 export function createQueue(clock: Clock, conditions: Conditions): Queue {
   const scene = createStore<Scene>(() => EMPTY_SCENE);
@@ -51,7 +56,9 @@ export function createQueue(clock: Clock, conditions: Conditions): Queue {
     const last = scene.getState();
     const next = stage.scene(now);
     if (shallow(last.order, next.order)) next.order = last.order;
-    if (!shallow(last, next)) scene.setState(next, true);
+    if (shallow(last, next)) return;
+    reportSeen(next);
+    scene.setState(next, true);
   }
 
   function change(apply: (parts: QueueParts) => void): void {

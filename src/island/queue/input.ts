@@ -15,14 +15,23 @@ export function connectInput(
   const underWay = new Set<string>();
   let focusing = Promise.resolve();
 
-  async function press(activity: Activity, control: Control): Promise<void> {
+  /** What was drawn can be a moment old, and its button may since have changed or gone. */
+  function latestOf(activity: Activity, drawn: Control): Control | undefined {
+    if (!activity.controls.includes(drawn)) return drawn;
+    const latest = queue.scene.getState().order.find(({ id }) => id === activity.id);
+    return latest?.controls.find(({ id, label }) => id === drawn.id && label === drawn.label);
+  }
+
+  async function press(activity: Activity, drawn: Control): Promise<void> {
     const { id } = activity;
+    const control = latestOf(activity, drawn);
+    if (!control) return;
     const command = `${id} ${control.id}`;
     // A double tap must not send a reply twice.
     if (underWay.has(command)) return;
     underWay.add(command);
     queue.change(({ stage, now }) => {
-      stage.failure = null;
+      if (stage.failure?.id === id) stage.failure = null;
       stage.stir(now);
     });
     try {
@@ -33,8 +42,8 @@ export function connectInput(
       });
     } catch {
       queue.change(({ stage, now }) => {
-        if (queue.scene.getState().front?.id !== id) return;
-        stage.expand(id, now);
+        const { state, front } = queue.scene.getState();
+        if (front?.id === id && state !== 'hidden') stage.expand(id, now);
         stage.failure = { id, message: control.failure ?? COMMAND_FAILED };
       });
     } finally {

@@ -108,6 +108,36 @@ describe('a card', () => {
     expect(view.text).toContain('Couldn’t open the app');
   });
 
+  it('opens on what the finger came down on, although its time ran out meanwhile', async () => {
+    await play(message(), { wait: 4800 });
+    sim.runtime.island.setTouching(true);
+    expect((await play({ wait: 400 }, hold)).kind).toBe('notifications');
+  });
+
+  it('tells of a failure that came while it was away, once', async () => {
+    await play({ refuse: ['reply'] }, message(), hold);
+    await Promise.all([play({ reply: 'ok' }), play(ringingCall())]);
+    expect(scene().failure).toBeNull();
+    expect((await play({ remove: 'call' }, hold)).text).toContain('Couldn’t send');
+    expect((await play(gesture('swipeUp'), hold)).text).not.toContain('Couldn’t send');
+  });
+
+  it('ignores a button that was replaced since it was drawn', async () => {
+    await play(sample.runningTimer(), hold);
+    const drawn = scene().front;
+    await play(ringingAlarm({ key: 'timer' }));
+    await sim.runtime.island.press(drawn, drawn.controls[0]);
+    expect(sim.sent).toEqual([]);
+  });
+
+  it('sends the reply as it stands, not as it was last drawn', async () => {
+    await play(message(), hold, { draft: 'On my wya' });
+    const drawn = scene().front;
+    await play({ draft: 'On my way' });
+    await sim.runtime.island.press(drawn, drawn.controls[0]);
+    expect(sim.sent).toEqual(['reply message On my way']);
+  });
+
   it('opens with a haptic only if the owner wants one', async () => {
     await play(song(), hold, gesture('outside'), { settings: { hapticOn: false } }, hold);
     expect(sim.haptics).toEqual(['expand']);

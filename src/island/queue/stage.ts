@@ -30,6 +30,7 @@ export class Stage {
   touching = false;
   /** The card that has the keyboard. */
   typingIn: string | null = null;
+  /** Waits for its card to be open, and goes when that is put away. */
   failure: { id: string; message: string } | null = null;
   expandedId: string | null = null;
   private chosenId: string | null = null;
@@ -60,7 +61,7 @@ export class Stage {
 
   collapse(now: number): void {
     if (this.expandedId === null) return;
-    this.expandedId = null;
+    this.leaveCardFor(null);
     this.lastSwipe = null;
     this.stir(now);
   }
@@ -75,7 +76,7 @@ export class Stage {
     const next = front && pages.at((pages.indexOf(front) + turn) % pages.length);
     if (!next || next === front) return;
     const { id } = next.activity;
-    if (this.expandedId !== null) this.expandedId = id;
+    if (this.expandedId !== null) this.leaveCardFor(id);
     this.chosenId = id;
     this.previewId = null;
     this.lastSwipe = { id, turn };
@@ -98,7 +99,8 @@ export class Stage {
       this.collapse(now);
     }
     if (this.typingIn !== this.expandedId || hidden || locked) this.typingIn = null;
-    if (this.failure?.id !== this.expandedId) this.failure = null;
+    if (this.failure && !this.find(this.failure.id)) this.failure = null;
+    if (!this.find(this.previewId) || this.previewEndsAt() <= now) this.previewId = null;
     if (!this.lineup.order.some(({ activity }) => activity.id === this.chosenId)) {
       this.chosenId = null;
     }
@@ -107,8 +109,9 @@ export class Stage {
     if (this.wasBusy && !busy && this.expandedId === null) this.stirredAt = now;
     this.wasBusy = busy;
 
+    // What a finger has come down on must still be there when the hold is complete.
     this.lineup.runDisplayTimes(now, ({ waitsToBeSeen }) =>
-      hidden ? !waitsToBeSeen : this.expandedId === null,
+      hidden ? !waitsToBeSeen : this.expandedId === null && !this.touching,
     );
   }
 
@@ -120,6 +123,7 @@ export class Stage {
     const moments = [
       ...this.lineup.order.map(leavesAt),
       this.collapsesAt(),
+      this.previewEndsAt(),
       idle ? this.stirredAt + autoHideMs : Infinity,
       this.loops(now) && !this.loops(motionEnds) ? motionEnds : Infinity,
     ];
@@ -144,7 +148,7 @@ export class Stage {
       turn: this.lastSwipe && this.lastSwipe.id === front?.activity.id ? this.lastSwipe.turn : 0,
       previewLine: state === 'compact' ? (previewed?.activity.previewLine ?? null) : null,
       redDot: order.some(({ activity }) => activity.redDot),
-      failure: this.failure?.message ?? null,
+      failure: this.failure?.id === this.expandedId ? this.failure.message : null,
       typing: this.typingIn !== null,
       looping: this.loops(now),
     };
@@ -177,6 +181,20 @@ export class Stage {
     this.chosenId = null;
     if (top.heeded === EXPANDS) this.expand(top.activity.id, now);
     else this.collapse(now);
+  }
+
+  private leaveCardFor(id: string | null): void {
+    if (this.failure?.id === this.expandedId) this.failure = null;
+    this.expandedId = id;
+  }
+
+  /** The line goes with its activity, or after the usual delay where that one stays. */
+  private previewEndsAt(): number {
+    const previewed = this.find(this.previewId);
+    const stays = previewed && previewed.activity.displayMs === undefined;
+    return stays && this.expandedId === null
+      ? this.stirredAt + this.conditions.autoHideMs
+      : Infinity;
   }
 
   private collapsesAt(): number {
