@@ -67,6 +67,11 @@ export function openFeed({ phone, facts, own }: Basics): Feed {
   return { subscribe: (listener) => void listeners.push(listener), postingApps };
 }
 
+/** Apps post the same again each second. What these three fields mean is in the reading. */
+function substanceOf({ raw, reading }: Posted): string {
+  return JSON.stringify([{ ...raw, postedAt: 0, when: 0, progress: 0 }, reading]);
+}
+
 /**
  * What `track` makes of each notification that is still posted, oldest first. It gets what it
  * made of the same one before, and returns null for those that are not its own.
@@ -76,12 +81,16 @@ export function trackPosted<Tracked>(
   track: (posted: Posted, before: Tracked | undefined) => Tracked | null,
 ): Readable<Tracked[]> {
   const store = createStore<Tracked[]>(() => []);
-  const byKey = new Map<string, Tracked>();
+  const byKey = new Map<string, { tracked: Tracked; substance: string }>();
 
   function take(posted: Posted): boolean {
-    const tracked = track(posted, byKey.get(posted.raw.key));
-    if (tracked === null) return byKey.delete(posted.raw.key);
-    byKey.set(posted.raw.key, tracked);
+    const { key } = posted.raw;
+    const before = byKey.get(key);
+    const tracked = track(posted, before?.tracked);
+    if (tracked === null) return byKey.delete(key);
+    const substance = substanceOf(posted);
+    if (substance === before?.substance) return false;
+    byKey.set(key, { tracked, substance });
     return true;
   }
 
@@ -97,7 +106,10 @@ export function trackPosted<Tracked>(
   feed.subscribe((event) => {
     if (!changes(event)) return;
     for (const key of byKey.keys()) if (byKey.size > MOST_PER_MODULE) byKey.delete(key);
-    store.setState([...byKey.values()], true);
+    store.setState(
+      Array.from(byKey.values(), ({ tracked }) => tracked),
+      true,
+    );
   });
   return store;
 }

@@ -26,7 +26,28 @@ it.each(Object.keys(ACTIVITY_MODULES))(
   },
 );
 
+it.each([
+  [
+    'directions posted again as they were',
+    sample.directions(),
+    sample.directions({ postedAt: VIRTUAL_START + 9000 }),
+  ],
+  ['another app opening during music', song(), { device: { foreground: 'org.example.notes' } }],
+])('leaves the scene alone for %s', async (_, first, next) => {
+  await play(first, { wait: 9000 });
+  const scene = sim.runtime.island.scene.getState();
+  await play(next);
+  expect(sim.runtime.island.scene.getState()).toBe(scene);
+});
+
 describe('music', () => {
+  it('is not hidden by a player whose rule is off', async () => {
+    await play(song(), { appRule: { packageName: 'video', showOnIsland: false } });
+    const [playing] = sim.state.getState().media;
+    const media = [{ ...playing, id: 'video', packageName: 'video', title: 'Clip' }, playing];
+    expect((await play({ device: { media } })).text).toContain('Low Tide');
+  });
+
   it('hides while its player is in front, if chosen', async () => {
     const inPlayer = { device: { foreground: sample.PLAYER_PACKAGE } };
     expect((await play(song(), inPlayer)).kind).toBe('music');
@@ -54,6 +75,21 @@ describe('battery', () => {
     const briefly = (chargingOnlyBriefly) => ({ settings: { chargingOnlyBriefly } });
     expect((await play(briefly(true), plugged(50), { wait: 4000 }, plugged(51))).kind).toBeNull();
     expect((await play(briefly(false))).kind).toBe('battery');
+  });
+
+  it('says that it is full once for each plug-in, and not again after a restart', async () => {
+    const unplugged = { battery: { percent: 100, charging: false, plug: 'none' } };
+    expect((await play(plugged(99), plugged(100), plugged(100, false))).text).toContain('Fully');
+    expect((await play(plugged(99), plugged(100))).order).toEqual([]);
+    expect((await play(unplugged, plugged(100))).text).toContain('Fully');
+    await sim.restart();
+    expect((await play(plugged(99), plugged(100))).order).toEqual([]);
+  });
+
+  it('keeps an unseen alert through a night of dipping and refilling', async () => {
+    await play({ device: { screenOn: false } }, plugged(100), { wait: HOUR });
+    const view = await play(plugged(99), plugged(100), { device: { screenOn: true } });
+    expect(view.text).toContain('Fully charged');
   });
 
   it('forgets a waiting alert on unplugging', async () => {

@@ -21,6 +21,11 @@ it('counts a timer down, with a ring and its own buttons', async () => {
   expect(front().controls.map(({ label }) => label)).toEqual(['Pause', 'Add 1 min', 'Open']);
 });
 
+it('starts with a full ring for a shorter timer that takes over the notification', async () => {
+  await play(runningTimer(), runningTimer({ when: VIRTUAL_START + MINUTE }));
+  expect(front().progress(sim.clock.now())).toBe(1);
+});
+
 it('restores a timer after a restart', async () => {
   await play(runningTimer(), { wait: MINUTE });
   await sim.restart();

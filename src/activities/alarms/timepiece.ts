@@ -1,4 +1,4 @@
-import { SECOND } from '@/lib/time';
+import { MINUTE, SECOND } from '@/lib/time';
 
 import type { Posted } from '../feed';
 import type { AlarmReading, StopwatchReading, TimerReading } from '../recognition/reading';
@@ -39,6 +39,16 @@ export function timeLeft({ state, endsAt, remainingMs }: TimerReading, now: numb
   return endsAt === null ? null : Math.max(endsAt - now, 0);
 }
 
+function fullMsOf(timer: TimerReading, at: number, before: Timepiece | undefined): number {
+  if (timer.durationMs) return timer.durationMs;
+  const left = timeLeft(timer, at);
+  if (before?.reading.kind !== 'timer' || rings(before.reading)) return left ?? 0;
+  if (left === null) return before.fullMs;
+  // One notification can stand for several timers, and turns to a new one that ends sooner.
+  const isAnother = left < (timeLeft(before.reading, at) ?? 0) - MINUTE;
+  return isAnother ? left : Math.max(left, before.fullMs);
+}
+
 export function trackTimepiece(
   { raw, reading, app }: Posted,
   before: Timepiece | undefined,
@@ -46,13 +56,11 @@ export function trackTimepiece(
   if (reading.kind !== 'alarm' && reading.kind !== 'timer' && reading.kind !== 'stopwatch') {
     return null;
   }
-  const length =
-    reading.kind === 'timer' && (reading.durationMs ?? timeLeft(reading, raw.postedAt));
   return {
     raw,
     app,
     reading: steadied(reading, before?.reading),
     ringingSince: rings(reading) ? (before?.ringingSince ?? raw.postedAt) : null,
-    fullMs: Math.max(length || 0, before?.fullMs ?? 0),
+    fullMs: reading.kind === 'timer' ? fullMsOf(reading, raw.postedAt, before) : 0,
   };
 }

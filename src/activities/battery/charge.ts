@@ -26,8 +26,8 @@ export interface Charge {
   phase: ChargePhase;
   phaseSince: number;
   samples: Sample[];
-  /** This plug-in has had its fully-charged alert. */
-  alertedFull: boolean;
+  /** The lowest level since it was unplugged. A gauge can waver, so a level may be met twice. */
+  lowest: number;
   /** What the island has to say. The edition counts up with each thing to announce. */
   news: ChargeNews | null;
   edition: number;
@@ -45,7 +45,7 @@ export function firstCharge(facts: BatteryFacts, now: number): Charge {
     phase,
     phaseSince: now,
     samples: phase === 'unplugged' ? [] : [{ time: now, percent }],
-    alertedFull: phase === 'full',
+    lowest: percent,
     news: phase === 'charging' ? 'charging' : null,
     edition: 0,
   };
@@ -67,19 +67,19 @@ export function nextCharge(last: Charge, facts: BatteryFacts, now: number): Char
   const next = firstCharge(facts, now);
   const { phase, percent } = next;
   const fellLow =
-    phase !== 'charging' && LOW_LEVELS.some((level) => last.percent > level && percent <= level);
+    phase !== 'charging' && LOW_LEVELS.some((level) => last.lowest > level && percent <= level);
   const charge: Charge = {
     ...next,
     phaseSince: phase === last.phase ? last.phaseSince : now,
     samples: samplesAfter(last, next, now),
-    alertedFull: phase === 'full' || (phase !== 'unplugged' && last.alertedFull),
+    lowest:
+      last.plug === 'none' && phase === 'unplugged' ? Math.min(last.lowest, percent) : percent,
     news: last.news,
     edition: last.edition,
   };
   if (fellLow) return { ...charge, news: 'low', edition: last.edition + 1 };
   if (phase === last.phase) return charge;
-  const news = phase === 'full' && last.alertedFull ? null : phase;
-  return { ...charge, news, edition: last.edition + 1 };
+  return { ...charge, news: phase, edition: last.edition + 1 };
 }
 
 /** Null while there is too little to go on, or the level is not rising. */

@@ -40,10 +40,16 @@ export const battery: ActivityModule<BatteryPayload> = {
   needs: null,
 
   start({ stores, charge, own }, publish) {
+    // A full battery dips and refills all night, so a plug-in's one alert is the first to be seen.
+    const first = charge.getState();
+    let seenFull = first.phase === 'full' ? first.edition : null;
+
     own(
       watch([charge, stores.settings], () => {
-        const { news, edition } = charge.getState();
-        if (!news) return publish([]);
+        const { phase, news, edition } = charge.getState();
+        if (phase === 'unplugged') seenFull = null;
+        const repeats = news === 'full' && seenFull !== null && seenFull !== edition;
+        if (!news || repeats) return publish([]);
         const displayMs = displayMsOf(news, stores.settings.getState());
         publish([
           {
@@ -52,6 +58,9 @@ export const battery: ActivityModule<BatteryPayload> = {
             edition: `${edition} ${displayMs === undefined ? 'kept' : 'brief'}`,
             displayMs,
             waitsToBeSeen: news === 'full',
+            onSeen() {
+              if (news === 'full') seenFull = edition;
+            },
           },
         ]);
       }),

@@ -1,8 +1,11 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import type { Activity, Control } from '@/island/activity';
 import { watch } from '@/lib/readable';
 import { cleanTitle } from '@/lib/text';
 import { MINUTE, nextBeat } from '@/lib/time';
 import type { MediaCommand, Phone } from '@/phone';
+import { showsOnIsland } from '@/stores/apps';
 
 import { inertControls, launchControl } from '../controls';
 import type { ActivityModule } from '../module';
@@ -84,18 +87,32 @@ export const music: ActivityModule<MusicPayload> = {
 
   start({ phone, facts, stores, own }, publish) {
     let playback: Playback | null = null;
-    own(
-      watch([facts.mediaSessions, facts.foregroundApp, facts.screen, stores.settings], () => {
-        playback = choosePlayback(facts.mediaSessions.getState(), playback, phone.clock.now());
-        if (!playback) return publish([]);
-        const { id, packageName } = playback.session;
-        const inPlayer =
-          facts.foregroundApp.getState() === packageName && !facts.screen.getState().locked;
-        if (inPlayer && stores.settings.getState().hideMusicInPlayer) return publish([]);
-        const seek = (positionMs: number): Promise<void> => phone.media.seek(id, positionMs);
-        publish([musicActivity(playback, controlsOf(phone, playback), seek)]);
-      }),
-    );
+    let offered: Playback | null = null;
+
+    function choose(): Playback | null {
+      const now = phone.clock.now();
+      const all = facts.mediaSessions.getState();
+      const rules = stores.appRules.getState();
+      // A player that may not show must not hide one that may.
+      const allowed = all.filter(({ packageName }) => showsOnIsland(rules, packageName));
+      return choosePlayback(allowed, playback, now) ?? choosePlayback(all, playback, now);
+    }
+
+    function offer(): void {
+      playback = choose();
+      const inPlayer =
+        facts.foregroundApp.getState() === playback?.session.packageName &&
+        !facts.screen.getState().locked;
+      const wanted = inPlayer && stores.settings.getState().hideMusicInPlayer ? null : playback;
+      if (shallow(wanted, offered)) return;
+      offered = wanted;
+      if (!wanted) return publish([]);
+      const seek = (toMs: number): Promise<void> => phone.media.seek(wanted.session.id, toMs);
+      publish([musicActivity(wanted, controlsOf(phone, wanted), seek)]);
+    }
+
+    const { mediaSessions, foregroundApp, screen } = facts;
+    own(watch([mediaSessions, foregroundApp, screen, stores.settings, stores.appRules], offer));
   },
 
   preview: (now) =>

@@ -21,6 +21,11 @@ describe('choosePlayback', () => {
     expect(choosePlayback([session('a', 'paused')], paused, 9).pausedAt).toBe(5);
   });
 
+  it('does not stretch a pause when the clock is set back', () => {
+    const paused = choosePlayback([session('a', 'paused')], showing, 900);
+    expect(choosePlayback([session('a', 'paused')], paused, 5).pausedAt).toBe(5);
+  });
+
   it('plays on through buffering and ends on stopping', () => {
     expect(choosePlayback([session('a', 'buffering')], showing, 5).pausedAt).toBeNull();
     expect(choosePlayback([session('a', 'stopped')], showing, 5)).toBeNull();

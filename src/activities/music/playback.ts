@@ -17,7 +17,8 @@ export function choosePlayback(
   if (playing) return { session: playing, pausedAt: null };
   const same = sessions.find(({ id }) => id === before?.session.id);
   if (!same || same.state === 'stopped') return null;
-  return { session: same, pausedAt: same.state === 'paused' ? (before?.pausedAt ?? now) : null };
+  const pausedAt = same.state === 'paused' ? Math.min(before?.pausedAt ?? now, now) : null;
+  return { session: same, pausedAt };
 }
 
 type Position = Pick<MediaSession, 'state' | 'durationMs' | 'positionMs' | 'positionAt' | 'speed'>;
