@@ -101,6 +101,13 @@ describe('the reading', () => {
     expect((await client().fetch(1, 2)).reading.expiresAt).toBe(START + 30 * MINUTE);
   });
 
+  it('expires no later for a clock that is set back', async () => {
+    const source = client();
+    await source.fetch(1, 2);
+    now -= 48 * HOUR;
+    expect((await source.fetch(1, 2)).reading.expiresAt).toBe(now + 30 * MINUTE);
+  });
+
   it.each([
     ['nothing', ''],
     ['HTML', '<html><body>Sign in to this network</body></html>'],

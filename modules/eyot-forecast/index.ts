@@ -57,6 +57,15 @@ export function createForecastClient(options: ForecastClientOptions): WeatherSou
   let last: Fetched | null = null;
   let backOff: BackOff | null = null;
   let refusals = 0;
+  let lastAsked = -Infinity;
+
+  /** A clock that is set back must not lengthen a wait. */
+  function followClock(): void {
+    const setBackMs = Math.max(lastAsked - now(), 0);
+    lastAsked = now();
+    last &&= { ...last, expiresAt: last.expiresAt - setBackMs };
+    backOff &&= { ...backOff, retryAt: backOff.retryAt - setBackMs };
+  }
 
   function resultOf({ forecast, expiresAt }: Fetched, lat: number, lon: number): WeatherResult {
     const weather = weatherAt(forecast, now());
@@ -76,6 +85,7 @@ export function createForecastClient(options: ForecastClientOptions): WeatherSou
 
   return {
     async fetch(lat, lon) {
+      followClock();
       const params = { lat: lat.toFixed(2), lon: lon.toFixed(2) };
       const place = `${params.lat} ${params.lon}`;
       const known = last?.place === place ? last : null;

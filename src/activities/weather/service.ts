@@ -48,7 +48,8 @@ export function startWeather(basics: Basics): WeatherService {
   const locate = followPosition(basics);
   const reviewAt = movableDeadline(phone.clock, review);
   let fetching: Promise<RefreshOutcome> | null = null;
-  let setback: { failure: WeatherFailure; count: number; retryAt: number } | null = null;
+  let setback: { failure: WeatherFailure; count: number; at: number; retryAt: number } | null =
+    null;
   let stopped = false;
 
   function intervalMs(): number {
@@ -72,7 +73,7 @@ export function startWeather(basics: Basics): WeatherService {
     } else {
       const count = setback?.count ?? 0;
       const retryAt = result.retryAt ?? now + Math.min(FIRST_RETRY_MS * 2 ** count, intervalMs());
-      setback = { failure: result.status, count: count + 1, retryAt };
+      setback = { failure: result.status, count: count + 1, at: now, retryAt };
     }
   }
 
@@ -102,7 +103,8 @@ export function startWeather(basics: Basics): WeatherService {
       return stores.weatherCache.setState({ reading: null });
     }
     const moved = !samePlace(place, last.place);
-    if (moved || (!online && setback?.failure === 'unreachable')) setback = null;
+    const clockSetBack = setback !== null && setback.at > now;
+    if (moved || clockSetBack || (!online && setback?.failure === 'unreachable')) setback = null;
 
     const units = settings.units ?? unitsOfLocale(locale);
     const stale = !online || setback !== null || now > dueAt(reading, now) + GRACE_MS;
@@ -147,7 +149,9 @@ export function startWeather(basics: Basics): WeatherService {
       const { reading } = weatherCache.getState();
       if (!place) return 'noPlace';
       if (!online.getState()) return 'offline';
-      return reading && phone.clock.now() < reading.expiresAt ? 'upToDate' : fetchFor(place);
+      const now = phone.clock.now();
+      const fresh = reading && reading.fetchedAt <= now && now < reading.expiresAt;
+      return fresh ? 'upToDate' : fetchFor(place);
     },
     async refreshIfDue() {
       review();

@@ -54,6 +54,8 @@ describe('refreshing', () => {
     sim.runtime.stores.weatherCache.setState({ reading });
     expect(await sim.runtime.weather.refreshNow()).toBe('upToDate');
     expect(fetches()).toBe(2);
+    await sim.clock.jump(-24 * HOUR);
+    expect(await sim.runtime.weather.refreshNow()).toBe('updated');
   });
 });
 
@@ -66,6 +68,12 @@ describe('a setback', () => {
   it('is not a slow answer', async () => {
     const view = await play(on, { device: { weather: 'slow' } }, { wait: HOUR + 1000 });
     expect(view.text).toMatch(/Updated 08:00.*18°/);
+  });
+
+  it('is not waited out for longer because the clock was set back', async () => {
+    await play({ device: { weather: 'fail' } }, on, { device: { weather: 'ok', screenOn: false } });
+    await sim.clock.jump(-24 * HOUR);
+    expect((await play({ device: { screenOn: true } })).text).toContain('18°');
   });
 
   it('is retried less and less often', async () => {
