@@ -32,6 +32,7 @@ function Art({ activity, size }: { activity: Activity; size: number }): ReactNod
   return (
     <Picture
       id={activity.art}
+      holdLast
       size={size}
       shape="square"
       fallback={<GlyphWell name="musical-notes" size={size} shape="square" />}

@@ -72,7 +72,10 @@ function Sender({ payload, name }: { payload: NotificationPayload; name: string 
 function Card({ activity, wording }: CardProps<NotificationPayload>): ReactNode {
   const reply = findControl(activity, 'reply');
   const besideReply = reply && findControl(activity, 'open');
-  const others = activity.controls.filter((each) => each !== reply && each !== besideReply);
+  // Discard comes and goes with the draft, so it stands last and moves no other button along.
+  const others = activity.controls
+    .filter((each) => each !== reply && each !== besideReply)
+    .sort((a, b) => Number(a.id === 'discard') - Number(b.id === 'discard'));
   return (
     <>
       <Headline

@@ -18,7 +18,7 @@ export const BUBBLE_GAP = 8;
 const LARGEST_BUBBLE = 52;
 const NOTCH = { width: 96, height: 36, rim: 4 };
 const LINE = { height: 20, below: 8, inset: 12, roundest: 30, islandWidth: 276 };
-const DOT_GAP = 6;
+const DOT_GAP = 9;
 
 /** What the compact island has to hold besides its two slots. */
 export interface Extras {
@@ -49,8 +49,9 @@ export function notchOutline(site: Site): Outline {
   const core = camera ? grown(camera, NOTCH.rim, NOTCH.rim) : { ...fitted(row, 0, row), height: 0 };
   const { x, y } = centreOf(core);
   const height = Math.min(Math.max(NOTCH.height, core.height), row.height);
-  const evenWidth = 2 * Math.min(x - row.x, rightOf(row) - x);
-  const width = Math.max(Math.min(NOTCH.width, evenWidth), core.width + NOTCH.rim * 2, height);
+  // Round a corner camera it is no wider than it must be, since the status bar's clock stands close.
+  const inCorner = Math.min(x - site.ground.x, rightOf(site.ground) - x) < NOTCH.width;
+  const width = Math.max(inCorner ? 0 : NOTCH.width, core.width + NOTCH.rim, height);
   const top = clamp(y - height / 2, row.y, bottomOf(row) - height);
   const body = fitted({ ...core, y: top, height }, width, row);
   return outlineAround(site, body, site.look.cornerRadiusDp);

@@ -27,6 +27,7 @@ function PlacedIsland({ shown, makeRoom }: { shown: Shown; makeRoom: MakeRoom })
     frame: () => ({ left, top, zoom: 1 }),
     // A morph cannot carry over to a canvas that has moved, or a screen that turned or slept.
     cut: [left, top, screen.width, screen.height, screen.on].join(),
+    locked: screen.locked,
     drawsCamera: false,
   };
   return (

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
@@ -52,6 +52,9 @@ export function CardFrame(props: CardFrameProps): ReactNode {
     if (height !== null && !leaving) onHeight(height);
   }, [height, leaving, onHeight]);
 
+  const scroller = useRef<ScrollView>(null);
+  const overflows = height !== null && height > body.height;
+
   const { width } = outline;
   const scaled = useAnimatedStyle(() => ({
     transform: [{ scale: cardScale(shape.get(), width) }],
@@ -65,9 +68,13 @@ export function CardFrame(props: CardFrameProps): ReactNode {
       <TopRow wording={wording} layout={layout} standing={standing} />
       <Animated.View style={[pinned(body, outline, 'left'), shifted]}>
         <ScrollView
-          scrollEnabled={height !== null && height > body.height}
+          ref={scroller}
+          scrollEnabled={overflows}
           keyboardShouldPersistTaps="always"
-          onContentSizeChange={(_, content) => setHeight(Math.round(content))}
+          onContentSizeChange={(_, content) => {
+            setHeight(Math.round(content));
+            if (failure !== null && overflows) scroller.current?.scrollToEnd({ animated: false });
+          }}
           contentContainerStyle={styles.body}
         >
           {children}

@@ -25,7 +25,8 @@ export function usePainting(activity: Activity, shift: DerivedValue<number>, ord
   const paintings = use(PaintingsContext);
   const { opacity, leaving } = useFade();
   const { text } = useTones();
-  const [accent, pixels] = useArtColors(usePicture(activity.art), order.backdrop !== null);
+  const art = usePicture(activity.art, { holdLast: true });
+  const [accent, pixels] = useArtColors(art, order.backdrop !== null);
   const { r, g, b } = colord(accent ?? text).toRgb();
   const energy = order.waveform?.playing ? 1 : 0;
   const mood = useGlide({ red: r / 255, green: g / 255, blue: b / 255, energy });

@@ -13,10 +13,12 @@ interface PictureProps {
   shape?: TileShape;
   /** Stands in while the picture loads, and if it is missing or broken. */
   fallback: ReactNode;
+  /** Keeps the last picture while the next one loads. */
+  holdLast?: boolean;
 }
 
-export function Picture({ id, size, shape, fallback }: PictureProps): ReactNode {
-  const uri = usePicture(id);
+export function Picture({ id, size, shape, fallback, holdLast }: PictureProps): ReactNode {
+  const uri = usePicture(id, { holdLast });
   const [broken, setBroken] = useState<string | null>(null);
   useFramesToShow();
   if (uri === null || uri === broken) return fallback;

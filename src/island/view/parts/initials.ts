@@ -6,6 +6,8 @@ export function initialsOf(name: string): string {
     .split(' ')
     .filter((word) => /^\p{L}/u.test(word))
     .map((word) => characters(word)[0] ?? '');
-  const ends = letters.length > 1 ? [letters[0], letters.at(-1)] : letters;
-  return ends.join('').toUpperCase();
+  const [first = '', ...rest] = letters;
+  // In scripts without capitals, two letters side by side read as a word.
+  const last = /[\p{Lu}\p{Ll}]/u.test(first) ? (rest.at(-1) ?? '') : '';
+  return `${first}${last}`.toUpperCase();
 }
