@@ -33,7 +33,7 @@ function Leading({ activity, slot }: SlotProps<BatteryPayload>): ReactNode {
   const { news } = activity.payload;
   return (
     <>
-      <Pulse active={news === 'charging'}>
+      <Pulse briefly active={news === 'charging'}>
         <Glyph name={SIGNS[news].glyph} size={slot.size * 0.7} ink={SIGNS[news].hue ?? 'muted'} />
       </Pulse>
       <SlotText slot={slot} beside>
@@ -64,7 +64,7 @@ function Card({ activity, wording }: CardProps<BatteryPayload>): ReactNode {
   const { news, percent } = activity.payload;
   const { glyph, hue } = SIGNS[news];
   const picture = (
-    <Pulse active={news === 'charging'}>
+    <Pulse briefly active={news === 'charging'}>
       <GlyphWell name={glyph} size={CARD_PICTURE} hue={hue} />
     </Pulse>
   );
