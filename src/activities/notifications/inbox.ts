@@ -1,13 +1,14 @@
 import { MOST_PER_MODULE, type FeedEvent, type Posted } from '../feed';
 import type { MessageReading } from '../recognition/reading';
+import { sameConversation } from './conversation';
 import { News } from './news';
 
 export interface Note extends Posted<MessageReading> {
   edition: number;
   arrivedAt: number;
   draft: string;
-  /** Its source has cleared it, and it stays only for the draft. */
-  cleared: boolean;
+  /** Once cleared, or replaced by another conversation, it stays only for the draft. */
+  atSource: 'posted' | 'cleared' | 'replaced';
 }
 
 function sameActions(a: Posted, b: Posted): boolean {
@@ -51,7 +52,10 @@ export class Inbox {
     if (reading.kind !== 'notification' && reading.kind !== 'ignore') return this.clear(raw.key);
 
     const isNews = this.news.take(raw);
-    if (reading.kind === 'ignore') {
+    if (shown?.draft && !sameConversation(shown.raw, raw)) {
+      // Some apps use one key for every chat. A draft must never go to someone else.
+      this.notes.set(raw.key, { ...shown, atSource: 'replaced' });
+    } else if (reading.kind === 'ignore') {
       if (shown) this.takeQuietUpdate(shown, posted);
     } else if (isNews && mayAlert && this.mayShow(raw.packageName)) {
       const draft = shown?.draft ?? '';
@@ -64,11 +68,11 @@ export class Inbox {
         edition,
         arrivedAt: now,
         draft,
-        cleared: false,
+        atSource: 'posted',
       });
       this.trim();
     } else if (shown) {
-      this.notes.set(raw.key, { ...shown, raw, reading, cleared: false });
+      this.notes.set(raw.key, { ...shown, raw, reading, atSource: 'posted' });
     }
   }
 
@@ -88,8 +92,8 @@ export class Inbox {
   }
 
   private withdraw(note: Note): void {
-    if (note.draft) this.notes.set(note.raw.key, { ...note, cleared: true });
-    else this.drop(note);
+    if (!note.draft) return this.drop(note);
+    if (note.atSource === 'posted') this.notes.set(note.raw.key, { ...note, atSource: 'cleared' });
   }
 
   private trim(): void {

@@ -8,8 +8,8 @@ import { inertControls } from '../controls';
 import { trackPosted } from '../feed';
 import { exposureOf, HIDDEN_WHILE_LOCKED, type Exposure } from '../lockScreen';
 import type { ActivityModule } from '../module';
+import { lastMessageOf } from './conversation';
 import { Inbox, type Note } from './inbox';
-import { lastMessageOf } from './news';
 import { noteControls } from './noteControls';
 
 export interface NotificationPayload {

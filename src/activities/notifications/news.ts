@@ -1,5 +1,7 @@
 import { BODY_LIMIT } from '@/lib/text';
-import type { RawMessage, RawNotification } from '@/phone';
+import type { RawNotification } from '@/phone';
+
+import { lastMessageOf } from './conversation';
 
 const MOST_REMEMBERED = 500;
 const MOST_PER_CHAT = 8;
@@ -9,10 +11,6 @@ interface Content {
   fingerprints: number[];
   /** A message carries its own time, so the same words sent again differ from it. */
   timed: boolean;
-}
-
-export function lastMessageOf({ messages }: RawNotification): RawMessage | undefined {
-  return Array.isArray(messages) ? messages.at(-1) : undefined;
 }
 
 /** FNV-1a, so that nobody's words are kept once they have left the island. */

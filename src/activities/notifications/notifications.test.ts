@@ -131,6 +131,18 @@ describe('a draft', () => {
     expect([sim.window.getState().focusable, drafts()]).toEqual([false, ['On my way']]);
   });
 
+  it('never goes to another person whose message takes the same key', async () => {
+    const other = message('Lunch?', { title: 'Oskar Fenn' });
+    const view = await play(other, { remove: 'message' }, { press: 'reply' });
+    expect(view.text).toMatch(/Petra Vale.*Couldn’t send/);
+    expect([view.sent, drafts()]).toEqual([[], ['On my way']]);
+  });
+
+  it('is sent after the chat’s name has gained an unread count', async () => {
+    const more = message('Hello?', { conversationTitle: 'Petra Vale (2 messages)' });
+    expect((await play(more, { press: 'reply' })).sent).toEqual(['reply message On my way']);
+  });
+
   it('can be discarded', async () => {
     expect(await play({ press: 'discard' })).toMatchObject({ order: [], sent: [] });
   });
