@@ -1,7 +1,6 @@
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import { borderReach } from '@/borders/catalogue';
 import { useRuntime } from '@/runtime/useRuntime';
@@ -13,7 +12,8 @@ import { FrameGateContext } from '../motion/useFrames';
 import type { MakeRoom } from '../motion/windowKeeper';
 import { Contained } from './Contained';
 import { Island, UNMIRRORED, type Host } from './Island';
-import { shownOf, type Shown } from './shown';
+import { paceScene } from './pace';
+import type { Shown } from './shown';
 
 function PlacedIsland({ shown, makeRoom }: { shown: Shown; makeRoom: MakeRoom }): ReactNode {
   const { facts, stores, island } = useRuntime();
@@ -52,7 +52,8 @@ export function OverlayIsland(): ReactNode {
     openIslandWindow(phone, (run) => requestAnimationFrame(run)),
   );
   useLayoutEffect(() => own(), [own]);
-  const shown = useStore(island.scene, useShallow(shownOf));
+  const [paced] = useState(() => paceScene(island.scene, gate));
+  const shown = useSyncExternalStore(paced.subscribe, paced.current);
   return (
     <FrameGateContext value={gate}>
       <Contained retryOn={shown} fallback={<Vacant makeRoom={makeRoom} />}>
