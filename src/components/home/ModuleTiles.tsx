@@ -61,7 +61,8 @@ function Tile({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
-  tile: { flexGrow: 1, padding: 10, paddingRight: 2, gap: 1 },
-  title: { marginTop: SPACE.xs + 2 },
-  corner: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
+  tile: { flexGrow: 1, paddingTop: SPACE.sm, paddingBottom: 10, paddingLeft: 10, gap: 1 },
+  title: { marginTop: 10 },
+  // The switch's touch target ends above the tile's centre.
+  corner: { position: 'absolute', top: 2, right: SPACE.xs },
 });
