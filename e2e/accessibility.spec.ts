@@ -100,6 +100,8 @@ for (const theme of ['night', 'light']) {
       }, message());
       await expect(phone.app.getByRole('alert')).toContainText('Couldn’t save');
       await expectNoSeriousFault(phone, 'a failed save');
+      // The notice must not cover the last row.
+      await phone.app.getByRole('button', { name: 'Replay set-up' }).click({ trial: true });
       await phone.app.getByRole('button', { name: 'Double pop-ups' }).click();
       await expect(phone.screen.getByRole('button', { name: 'settings of Chat' })).toBeInViewport();
       await expectNoSeriousFault(phone, 'a sheet');

@@ -71,6 +71,8 @@ test('acceptance 1: a fresh install shows onboarding, and Finish waits for overl
   await expect(phone.app.getByText('Notification access', { exact: true })).toHaveCSS('color', RED);
   await expect(phone.app.getByRole('alert')).toHaveCount(0);
 
+  await phone.run(({ sim }) => sim.grant({ accessibility: false }));
+  await expect(phone.app.getByRole('alert')).toHaveText([/The island has stopped/]);
   await phone.restart();
   await expect(heading(phone, 'Eyot')).toBeVisible();
 });

@@ -5,7 +5,7 @@ import { GrantingProvider } from '@/components/permissions/GrantingProvider';
 import { Themed } from '@/components/shell/Themed';
 import { StorageNotice } from '@/components/storage/StorageNotice';
 import { useReduceMotion } from '@/components/ui';
-import { AppNoticeContext } from '@/components/ui/Floating';
+import { AppNoticeContext } from '@/components/ui/AppNotice';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 

@@ -17,14 +17,14 @@ import { useModuleSwitch } from './useModuleSwitch';
 export function ModuleScreen({ name }: { name: ModuleName }): ReactNode {
   const look = useStore(useRuntime().stores.settings);
   const moduleSwitch = useModuleSwitch(name);
-  const { title, icon, about, likes = [] } = MODULES[name];
+  const { title, icon, about, previewHeight, likes = [] } = MODULES[name];
   const { needs } = ACTIVITY_MODULES[name];
 
   return (
     <Screen
       title={title}
       parent="Home"
-      lead={<PreviewCard look={look} kind={name} state="expanded" />}
+      lead={<PreviewCard look={look} kind={name} state="expanded" height={previewHeight} />}
     >
       <Card>
         <SwitchRow icon={icon} title="Show on the island" subtitle={about} {...moduleSwitch} />

@@ -8,7 +8,8 @@ import { useStore } from 'zustand';
 
 import { useLostPermissions } from '@/components/permissions/useLostPermissions';
 import { IconButton, useEased, useMayLoop, useScreenLayout } from '@/components/ui';
-import { Floating } from '@/components/ui/Floating';
+import { AppNotice } from '@/components/ui/AppNotice';
+import { Snackbar } from '@/components/ui/Snackbar';
 import { IslandPreview } from '@/island/view/IslandPreview';
 import { useRuntime } from '@/runtime/useRuntime';
 import { translucent, washOf } from '@/theme/palette';
@@ -77,8 +78,9 @@ export function Onboarding(): ReactNode {
             </View>
           ))}
         </Pager>
-        <Floating bottom={0} />
+        <Snackbar bottom={0} />
       </View>
+      <AppNotice bottom={0} />
       <PagerFooter current={current} turnTo={setCurrent} onFinish={finish} />
       {returning && (
         <View style={[styles.close, { top: insets.top, right: insets.right }]}>

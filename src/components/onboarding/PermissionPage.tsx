@@ -17,10 +17,10 @@ interface PermissionPageProps {
 }
 
 export function PermissionPage({ page, plain }: PermissionPageProps): ReactNode {
-  const { title, reason, icon, asks } = page;
+  const { title, reason, directions, icon, asks } = page;
   const scroller = useRef<ScrollView>(null);
   const animated = !useReduceMotion();
-  const { backFrom } = useGranting();
+  const { backFrom, granted } = useGranting();
   const { short, gutter, edge } = useScreenLayout();
   const alone = asks.length === 1;
 
@@ -35,32 +35,38 @@ export function PermissionPage({ page, plain }: PermissionPageProps): ReactNode 
       persistentScrollbar
       onContentSizeChange={revealHelp}
       contentContainerStyle={[
-        styles.page,
-        short && styles.sideBySide,
+        short && styles.centred,
         { paddingHorizontal: short ? edge : gutter },
       ]}
     >
-      <View style={[styles.masthead, short && styles.half]}>
-        {!plain && <Medallion name={icon} />}
-        <Text role="heading" variant="title" centred>
-          {title}
-        </Text>
-        <Text tone="muted" centred>
-          {reason}
-        </Text>
-      </View>
-      <View style={[styles.cards, short && styles.half]}>
-        <Card divided>
-          {asks[0] === 'accessibility' && (
-            <View style={styles.disclosure}>
-              <Disclosure />
-            </View>
+      <View style={[styles.page, short && styles.sideBySide]}>
+        <View style={[styles.masthead, short && styles.half]}>
+          {!plain && <Medallion name={icon} />}
+          <Text role="heading" variant="title" centred style={styles.title}>
+            {title}
+          </Text>
+          <Text tone="muted" centred>
+            {reason}
+          </Text>
+        </View>
+        <View style={[styles.cards, short && styles.half]}>
+          <Card divided>
+            {asks[0] === 'accessibility' && (
+              <View style={styles.disclosure}>
+                <Disclosure />
+              </View>
+            )}
+            {asks.map((name) => (
+              <GrantRow key={name} name={name} alone={alone} />
+            ))}
+          </Card>
+          {directions && !granted[asks[0]] && (
+            <Text variant="caption" tone="muted" centred>
+              {directions}
+            </Text>
           )}
-          {asks.map((name) => (
-            <GrantRow key={name} name={name} alone={alone} />
-          ))}
-        </Card>
-        <GrantHelp names={asks} />
+          <GrantHelp names={asks} />
+        </View>
       </View>
     </ScrollView>
   );
@@ -68,9 +74,11 @@ export function PermissionPage({ page, plain }: PermissionPageProps): ReactNode 
 
 const styles = StyleSheet.create({
   page: { gap: SPACE.xl, paddingVertical: SPACE.sm },
-  sideBySide: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  centred: { flexGrow: 1, justifyContent: 'center' },
+  sideBySide: { flexDirection: 'row' },
+  title: { marginHorizontal: SPACE.sm },
   half: { flex: 1, paddingHorizontal: 0 },
   masthead: { alignItems: 'center', gap: SPACE.md, paddingHorizontal: SPACE.lg },
-  cards: { gap: SPACE.md },
+  cards: { gap: SPACE.md, justifyContent: 'center' },
   disclosure: { padding: SPACE.lg, gap: SPACE.md },
 });

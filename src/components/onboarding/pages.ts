@@ -6,6 +6,8 @@ import type { PermissionName } from '@/phone';
 export interface Page {
   title: string;
   reason: string;
+  /** What to do on the system page that Grant opens. */
+  directions?: string;
   icon: IconName;
   /** What the island above the page shows. */
   picture: ActivityKind;
@@ -27,7 +29,8 @@ export const PAGES: [Page, ...Page[]] = [
   {
     title: PERMISSIONS.overlay.title,
     reason:
-      'The island floats above your home screen and whichever app is open. In the list that opens, choose Eyot and switch it on.',
+      'The island floats above your home screen and whichever app is open, so that what is going on stays in sight.',
+    directions: 'In the list that opens, choose Eyot and switch it on.',
     icon: 'layers-outline',
     picture: 'navigation',
     room: 520,
@@ -45,9 +48,10 @@ export const PAGES: [Page, ...Page[]] = [
   {
     title: PERMISSIONS.accessibility.title,
     reason: DISCLOSURE_LEAD,
+    directions: 'Find Eyot under “Downloaded apps” or “Installed apps”.',
     icon: 'accessibility-outline',
     picture: 'recording',
-    room: 630,
+    room: 650,
     asks: ['accessibility'],
   },
   {
@@ -55,7 +59,7 @@ export const PAGES: [Page, ...Page[]] = [
     reason: 'The island works without these. You can grant them later from Home.',
     icon: 'sparkles-outline',
     picture: 'weather',
-    room: 660,
+    room: 650,
     asks: ['location', 'phone', 'contacts', 'bluetooth', 'postNotifications'],
   },
 ];

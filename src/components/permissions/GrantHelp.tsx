@@ -23,7 +23,7 @@ export function GrantHelp({ names }: { names: readonly PermissionName[] }): Reac
       />
     );
   }
-  if (names.includes('appList') && appsFound === 0) {
+  if (backFrom === 'appList' && names.includes(backFrom) && appsFound === 0) {
     return (
       <Banner
         tone="caution"

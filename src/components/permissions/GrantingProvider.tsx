@@ -1,12 +1,20 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { Dialog, useAttempt } from '@/components/ui';
-import type { PermissionName } from '@/phone';
+import type { PermissionName, Phone } from '@/phone';
 import { useRuntime } from '@/runtime/useRuntime';
 
-import { DISCLOSURE_LEAD, PERMISSIONS } from './catalogue';
+import { DISCLOSURE_LEAD, mayBeRestricted, PERMISSIONS } from './catalogue';
 import { Disclosure } from './Disclosure';
 import { GrantingContext } from './useGranting';
+
+/** A phone that refuses the list gets the same help as one that gives an empty one. */
+function countApps({ apps }: Phone): Promise<number> {
+  return apps.list().then(
+    ({ length }) => length,
+    () => 0,
+  );
+}
 
 /** The one way to a permission, so that no screen can skip the accessibility disclosure. */
 export function GrantingProvider({ children }: { children: ReactNode }): ReactNode {
@@ -17,14 +25,31 @@ export function GrantingProvider({ children }: { children: ReactNode }): ReactNo
   const [appsFound, setAppsFound] = useState<number | null>(null);
   const [disclosing, setDisclosing] = useState(false);
 
-  useEffect(() => facts.appOpen.subscribe((open) => open && setBack(true)), [facts]);
+  useEffect(
+    () =>
+      facts.appOpen.subscribe((open) => {
+        if (!open) return;
+        setBack(true);
+        if (asked === 'appList') void countApps(phone).then(setAppsFound);
+      }),
+    [facts, phone, asked],
+  );
+
+  // Once it is granted, a later loss is not a failure to grant it.
+  useEffect(
+    () =>
+      facts.access.subscribe(({ granted }) => {
+        if (asked && mayBeRestricted(asked) && granted[asked]) setAsked(null);
+      }),
+    [facts, asked],
+  );
 
   async function request(name: PermissionName): Promise<void> {
     await phone.permissions.request(name);
     if (name !== 'appList') return;
-    const { length } = await phone.apps.list();
-    setAppsFound(length);
-    if (length === 0) await phone.permissions.openPage('appInfo');
+    const found = await countApps(phone);
+    setAppsFound(found);
+    if (found === 0) await phone.permissions.openPage('appInfo');
   }
 
   function ask(name: PermissionName): void {

@@ -14,7 +14,8 @@ import { clamp } from '@/lib/numbers';
 import { SPACE } from '@/theme/tokens';
 import { paletteStyles } from '@/theme/usePalette';
 
-import { Floating } from './Floating';
+import { AppNotice } from './AppNotice';
+import { Snackbar } from './Snackbar';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 import { useScreenLayout } from './useScreenLayout';
 
@@ -94,8 +95,9 @@ export function ScreenFrame({
           </ScrolledContext>
           {!split && <Animated.View style={[styles.rule, appearing]} />}
         </View>
-        <Floating bottom={homeBar} />
+        <Snackbar bottom={homeBar} />
       </View>
+      <AppNotice bottom={homeBar} />
       {footer && (
         <View
           style={[

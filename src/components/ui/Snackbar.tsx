@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
@@ -9,7 +10,8 @@ import { paletteStyles } from '@/theme/usePalette';
 import { Button } from './Button';
 import { Text } from './Text';
 import { useReduceMotion } from './useMotion';
-import { currentSnack } from './useSnackbar';
+import { useScreenLayout } from './useScreenLayout';
+import { currentSnack, type Snack } from './useSnackbar';
 
 const motion = css.create({
   rise: {
@@ -19,14 +21,24 @@ const motion = css.create({
   },
 });
 
-export function Snackbar(): ReactNode {
+/** Floats the current message over the foot of its parent, on the screen in front. */
+export function Snackbar({ bottom }: { bottom: number }): ReactNode {
+  const styles = useStyles();
+  const focused = useIsFocused();
+  const snack = useStore(currentSnack);
+  const { gutter } = useScreenLayout();
+  return (
+    <View aria-live="polite" style={[styles.place, { left: gutter, right: gutter, bottom }]}>
+      {focused && snack && <Message key={snack.message} {...snack} />}
+    </View>
+  );
+}
+
+function Message({ message, action }: Snack): ReactNode {
   const styles = useStyles();
   const still = useReduceMotion();
-  const snack = useStore(currentSnack);
-  if (!snack) return null;
-  const { message, action } = snack;
   return (
-    <Animated.View key={message} style={!still && motion.rise}>
+    <Animated.View style={!still && motion.rise}>
       <View role="status" style={styles.bar}>
         <Text style={styles.message}>{message}</Text>
         {action && (
@@ -46,6 +58,7 @@ export function Snackbar(): ReactNode {
 }
 
 const useStyles = paletteStyles((palette) => ({
+  place: { position: 'absolute', zIndex: 2, marginBottom: SPACE.md, pointerEvents: 'box-none' },
   bar: {
     minHeight: SIZE.button,
     paddingHorizontal: SPACE.xs,
