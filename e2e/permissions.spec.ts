@@ -189,7 +189,7 @@ test('switching on a module that lacks its permission asks for it', async ({ pho
 
   await phone.press('Buds');
   await button(phone, 'Bluetooth, 1 device').click();
-  await expect(phone.app.getByText('Buds')).toBeVisible();
+  await expect(phone.app.getByText('Buds', { exact: true })).toBeVisible();
   // Home has given up its canvas.
   await expect(phone.app.getByTestId('island-preview')).toHaveCount(1);
 });

@@ -30,6 +30,7 @@ function after({ post = null, world = {}, gesture = null, wait = 0 }) {
         await sim.clock.advance(given.wait);
         const felt = sim.haptics.length;
         if (given.gesture) island.gesture(given.gesture);
+        await sim.clock.advance(0);
         const { state, front, previewLine, looping } = island.scene.getState();
         const seen = {
           state,

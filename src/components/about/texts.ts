@@ -4,7 +4,7 @@ export const PRIVACY: { icon: IconName; title: string; text: string }[] = [
   {
     icon: 'shield-checkmark-outline',
     title: 'No account, adverts or tracking',
-    text: 'Eyot has no server. Your settings, presets, app rules and last forecast are stored on this phone alone.',
+    text: 'Eyot has no server. Your settings, presets, app rules, weather place and last forecast are stored on this phone alone.',
   },
   {
     icon: 'notifications-outline',
@@ -19,7 +19,7 @@ export const PRIVACY: { icon: IconName; title: string; text: string }[] = [
   {
     icon: 'partly-sunny-outline',
     title: 'Only the weather uses the internet',
-    text: 'Your place goes to MET Norway, rounded to about a kilometre. They log it with your IP address. Your position is read only while Eyot is open.',
+    text: 'Your place goes to MET Norway, rounded to about a kilometre, with Eyot’s name and version. They log these with your IP address. Your position is read only while Eyot is open.',
   },
   {
     icon: 'share-social-outline',

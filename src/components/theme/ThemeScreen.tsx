@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Card, Icon, Screen, Section, Tappable, Text } from '@/components/ui';
+import { Card, Icon, RadioTarget, Screen, Section, Text } from '@/components/ui';
 import { RadioMark } from '@/components/ui/Row';
 import { useRuntime } from '@/runtime/useRuntime';
 import { themeChoiceSchema } from '@/stores/theme';
@@ -30,12 +30,11 @@ export function ThemeScreen(): ReactNode {
       >
         <View role="radiogroup" aria-label="Colours" style={styles.themes}>
           {THEMES.map((theme) => (
-            <Tappable
+            <RadioTarget
               key={theme}
-              role="radio"
               label={THEME_NAMES[theme]}
-              aria-checked={theme === chosen.theme}
-              haptic="select"
+              chosen={theme === chosen.theme}
+
               onPress={() => store.setState({ theme })}
               style={[styles.theme, theme === chosen.theme && styles.chosen]}
             >
@@ -50,7 +49,7 @@ export function ThemeScreen(): ReactNode {
                 <Text font="medium">{THEME_NAMES[theme]}</Text>
                 <RadioMark chosen={theme === chosen.theme} />
               </View>
-            </Tappable>
+            </RadioTarget>
           ))}
         </View>
       </Section>
@@ -60,12 +59,11 @@ export function ThemeScreen(): ReactNode {
       >
         <Card role="radiogroup" aria-label="Accent" style={styles.accents}>
           {ACCENTS.map((accent) => (
-            <Tappable
+            <RadioTarget
               key={accent}
-              role="radio"
               label={ACCENT_NAMES[accent]}
-              aria-checked={accent === chosen.accent}
-              haptic="select"
+              chosen={accent === chosen.accent}
+
               onPress={() => store.setState({ accent })}
               style={styles.accent}
             >
@@ -77,7 +75,7 @@ export function ThemeScreen(): ReactNode {
               >
                 {accent === chosen.accent && <Icon name="checkmark" color={onFill} />}
               </View>
-            </Tappable>
+            </RadioTarget>
           ))}
         </Card>
       </Section>

@@ -6,7 +6,7 @@ import { SIZE, SPACE } from '@/theme/tokens';
 
 import { Icon, IconWell, type IconName } from './Icon';
 import { SwitchTarget, SwitchTrack, type SwitchState } from './Switch';
-import { Tappable, type TappableProps } from './Tappable';
+import { RadioTarget, Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
 interface RowProps {
@@ -118,17 +118,16 @@ type ChoiceRowProps = RowProps & { chosen: boolean; onPress(): void };
 /** One of several, inside a `<Card role="radiogroup" aria-label>`. */
 export function ChoiceRow({ chosen, onPress, ...row }: ChoiceRowProps): ReactNode {
   return (
-    <Tappable
-      role="radio"
+    <RadioTarget
       label={row.title}
       accessibilityHint={row.subtitle}
-      aria-checked={chosen}
-      haptic="select"
+      chosen={chosen}
+
       onPress={onPress}
       style={styles.row}
     >
       <RowContent {...row} trailing={<RadioMark chosen={chosen} />} />
-    </Tappable>
+    </RadioTarget>
   );
 }
 

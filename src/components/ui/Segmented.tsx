@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 import { paletteStyles } from '@/theme/usePalette';
 
-import { Tappable } from './Tappable';
+import { RadioTarget } from './Tappable';
 import { Text } from './Text';
 import { useEased } from './useMotion';
 
@@ -32,19 +32,18 @@ export function Segmented<Value extends string | number>({
         <View style={[StyleSheet.absoluteFill, styles.thumb]} />
       </Animated.View>
       {options.map((option) => (
-        <Tappable
+        <RadioTarget
           key={option.value}
-          role="radio"
           label={option.label}
-          aria-checked={option.value === value}
-          haptic="select"
+          chosen={option.value === value}
+
           onPress={() => onChange(option.value)}
           style={styles.segment}
         >
           <Text font="medium" tone={option.value === value ? 'text' : 'muted'} centred>
             {option.label}
           </Text>
-        </Tappable>
+        </RadioTarget>
       ))}
     </View>
   );

@@ -54,6 +54,11 @@ export function Tappable({
   );
 }
 
+/** One of the choices in a radio group. */
+export function RadioTarget({ chosen, ...rest }: TappableProps & { chosen: boolean }): ReactNode {
+  return <Tappable role="radio" aria-checked={chosen} haptic="select" {...rest} />;
+}
+
 const useStyles = paletteStyles((palette) => ({
   clip: { overflow: 'hidden' },
   disabled: { opacity: 0.4 },

@@ -13,7 +13,7 @@ export { Sheet } from './Sheet';
 export { SliderRow } from './SliderRow';
 export { EmptyState, ErrorState, LoadingState } from './States';
 export { Switch } from './Switch';
-export { Tappable } from './Tappable';
+export { RadioTarget, Tappable } from './Tappable';
 export { Text } from './Text';
 export { useHaptics } from './useHaptics';
 export { useEased, useMayLoop, useReduceMotion } from './useMotion';
