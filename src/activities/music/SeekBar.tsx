@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Activity } from '@/island/activity';
-import { useFramesToShow, useFramesWhile } from '@/island/motion/useFrames';
+import { useFramesToShow } from '@/island/motion/useFrames';
 import { IslandText, ProgressBar, TARGET, useIslandInput } from '@/island/view/parts';
 import { clamp } from '@/lib/numbers';
 import { formatCountdown, formatElapsed, SECOND } from '@/lib/time';
@@ -31,7 +31,13 @@ export function SeekBar({ activity, now }: SeekBarProps): ReactNode {
   const [draggedTo, setDraggedTo] = useState<number | null>(null);
   const [seek, setSeek] = useState<(Seek & { track: string }) | null>(null);
   useFramesToShow();
-  useFramesWhile(draggedTo !== null);
+  // An effect, since a call can take the card away before the drag has ended.
+  const dragging = draggedTo !== null;
+  useEffect(() => {
+    if (!dragging) return;
+    input?.setTouching(true);
+    return () => input?.setTouching(false);
+  }, [dragging, input]);
   useEffect(() => {
     if (seek) return clock.schedule(seek.at + SEEK_PATIENCE_MS, () => setSeek(null));
   }, [clock, seek]);
@@ -56,12 +62,10 @@ export function SeekBar({ activity, now }: SeekBarProps): ReactNode {
     .runOnJS(true)
     .activeOffsetX([-DRAG_STARTS, DRAG_STARTS])
     .failOffsetY([-DRAG_STRAYS, DRAG_STRAYS])
-    .onStart(() => input?.setTouching(true))
     .onUpdate(({ x }) => setDraggedTo(under(x)))
     .onEnd(({ x }, completed) => {
       if (completed) goTo(under(x));
       setDraggedTo(null);
-      input?.setTouching(false);
     });
   const tap = Gesture.Tap()
     .enabled(seekable)
