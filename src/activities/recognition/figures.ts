@@ -1,7 +1,7 @@
 import { SECOND } from '@/lib/time';
 
 const DIGIT = /\p{Nd}/u;
-const BULLET = /(?:^| )[·•|・](?: |$)/;
+const BULLET = /(?:^| )[·•|・](?: |$)| ?｜ ?/;
 const DASH = / [-–—](?: |$)/;
 const CLOCK_FACE = /(?:^|[^\d:])(\d{1,3}):([0-5]\d)(?::([0-5]\d))?(?![\d:])/;
 

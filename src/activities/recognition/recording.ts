@@ -39,7 +39,8 @@ export function readRecording(shape: Shape): RecordingReading | null {
   if (!ongoing || bar || endlessBar || OTHER_USE_OF_SCREEN.test(channel)) return null;
   const builtIn =
     BUILT_IN_RECORDERS.includes(packageName) ||
-    (packageName === SYSTEM_UI && SCREEN_RECORDER_NAME.test(channel));
+    // The system's keeps its notification, less the button, while it saves the file.
+    (packageName === SYSTEM_UI && SCREEN_RECORDER_NAME.test(channel) && shape.buttons.length > 0);
   if (!builtIn && !isOfScreen(shape)) return null;
 
   // Other recorders also keep a notification while they wait to be started.

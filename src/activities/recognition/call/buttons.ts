@@ -54,14 +54,18 @@ export function callButtons(shape: Shape, locale: string): CallButtons {
   // A plain handset also stands for "call back", so it answers only beside a way to refuse.
   const underWay = shape.ticker !== null || shape.lines.some((line) => says(line, 'callStatus'));
   const isPair = shape.ongoing && shape.buttons.length === 2 && !underWay;
-  const rings = end !== null && (shape.urgent || isPair || says(end.label, 'decline'));
-  const answerPictured = (icon: RegExp): Button | null =>
+  const refusable = end !== null && says(end.label, 'decline');
+  const rings = refusable || (end !== null && (shape.urgent || isPair));
+  const byVoice = ({ name }: Button): boolean => HANDSET_NAME.test(name);
+  const byVideo = ({ name, label }: Button): boolean =>
+    CAMERA_NAME.test(name) || (refusable && shape.urgent && saysOnly(label, 'callMedium'));
+  const answering = (hints: (button: Button) => boolean): Button | null =>
     likeliest(shape, (button) => {
       const weight = leaning(button, locale);
-      const hinted = (rings || weight > 0) && button !== end && icon.test(button.name);
+      const hinted = (rings || weight > 0) && button !== end && hints(button);
       return weight + (hinted ? EVIDENCE.hint : 0);
     });
-  return { answer: answerPictured(HANDSET_NAME) ?? answerPictured(CAMERA_NAME), end };
+  return { answer: answering(byVoice) ?? answering(byVideo), end };
 }
 
 /** Whether the button could belong to nothing but a call, unlike "Disconnect" or "Cancel". */

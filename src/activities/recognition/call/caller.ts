@@ -36,7 +36,7 @@ export function callerOf({ title, text, app, viewTexts, lines }: Shape, locale: 
     const named = viewTexts.filter(({ name }) => NAME_VIEW.test(name)).map((each) => each.text);
     return [...named, ...lines].find((line) => !isStatus(line)) ?? '';
   }
-  if (!text) return title;
+  if (!text || says(text, 'tap')) return title;
   // Of "Incoming call" and "Incoming call from Ada", the one that says more holds the name.
   if (isStatus(title) || (says(title, 'call') && says(text, 'call'))) {
     const isName = !isStatus(text) && !says(text, 'call');

@@ -1,12 +1,14 @@
 import type { CallReading } from '../reading';
 import type { Button, Shape } from '../shape';
-import { says, type Meaning } from '../words';
+import { says, saysOnly, type Meaning } from '../words';
 import { endsOnlyCalls, type CallButtons } from './buttons';
 import { isCallPhrase } from './caller';
 
 const CALL_CHANNEL = /\b(calls?|calling|incall|voip)\b/;
 const LIVE_CHANNEL = /\b(voip|incall|(ongoing|active|current|in) calls?)\b/;
 const BESIDE_CALLS_CHANNEL = /\b(missed|voicemail|record\w*|block\w*|spam|log|history)\b/;
+const NEVER_LIVE = ['missed_call', 'event', 'reminder'];
+const END_OF_CLAUSE = /[,.，。、·•]| [-–—] /;
 
 function saysOfCall({ lines }: Shape, meaning: Meaning): boolean {
   return lines.some((line) => says(line, 'call') && says(line, meaning));
@@ -14,6 +16,19 @@ function saysOfCall({ lines }: Shape, meaning: Meaning): boolean {
 
 function isWorded({ lines, app }: Shape): boolean {
   return lines.some((line) => isCallPhrase(line, app));
+}
+
+/** A call needs a foreground service, and some apps give no other sign than "Call in progress". */
+function isCallService({ flags, lines }: Shape): boolean {
+  const reportsCall = (line: string): boolean => {
+    const [clause = ''] = line.split(END_OF_CLAUSE);
+    return (
+      says(clause, 'call') &&
+      says(clause, 'callStatus') &&
+      saysOnly(clause, 'callStatus', 'call', 'callMedium', 'filler')
+    );
+  };
+  return flags.includes('foregroundService') && lines.some(reportsCall);
 }
 
 /** Whether its buttons prove a call that neither its category nor its channel declares. */
@@ -53,11 +68,15 @@ export function stateOf(
 ): CallReading['state'] | null {
   const { category, channel, ongoing, urgent, ticker } = shape;
   const { answer, end } = buttons;
+  if (NEVER_LIVE.includes(category)) return null;
+  const besideCalls = BESIDE_CALLS_CHANNEL.test(channel);
   const filedAsCall = category === 'call' || CALL_CHANNEL.test(channel) || fromDialer;
-  if (category === 'missed_call' || !(filedAsCall || provesCall(shape, buttons))) return null;
+  if (!filedAsCall && !provesCall(shape, buttons)) {
+    return !besideCalls && isCallService(shape) ? 'active' : null;
+  }
 
   const live = ongoing || urgent;
-  const over = BESIDE_CALLS_CHANNEL.test(channel) || saysOfCall(shape, 'callOver');
+  const over = besideCalls || saysOfCall(shape, 'callOver');
   if (over && !(live && end)) return null;
   if (answer && (end || live)) return 'ringing';
   if (live && ringsWithoutAnswer(shape, end)) return 'ringing';

@@ -32,7 +32,8 @@ export function isFromClock({ category, channel, packageName }: Shape, apps: str
   return (
     category === 'alarm' ||
     category === 'stopwatch' ||
-    channel.search(INSTRUMENT_NAME) >= 0 ||
+    // Calendars call their reminders alarms.
+    (category !== 'event' && channel.search(INSTRUMENT_NAME) >= 0) ||
     apps.includes(packageName) ||
     CLOCK_PACKAGE.test(packageName)
   );

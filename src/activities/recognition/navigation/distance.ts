@@ -34,7 +34,7 @@ function compile(): Record<'distance' | 'unlisted' | 'leadsIn' | 'leadsOut', Reg
 let patterns: ReturnType<typeof compile> | undefined;
 
 function trimmed(text: string): string {
-  return text.replace(/^[\s,.:·•，、،]+|[\s,:，、،]+$/g, '');
+  return text.replace(/^[\s,.:·•，、،]+|[\s,:(（，、،]+$/g, '');
 }
 
 /** The distance in "300 m", "In 300 m, turn left", "Turn left in 300 m" or "300米后左转". */
@@ -54,8 +54,9 @@ export function distanceIn(phrase: string): Distance | null {
     const tail = ledIn && after.startsWith(' ') ? after : after.replace(leadsOut, '');
     return { text, rest: fold(tail) === '' ? '' : trimmed(tail) };
   }
-  // "Continue for 2 km" would not survive losing its distance.
-  return { text, rest: ledIn && fold(after) === '' ? trimmed(head) : phrase };
+  // "Continue for 2 km" would not survive losing its distance; "Walk (2 km)" and "直行2公里" do.
+  const detachable = fold(after) === '' && (ledIn || !/[\p{L}\p{M}] $/u.test(head));
+  return { text, rest: detachable ? trimmed(head) : phrase };
 }
 
 /** A number and one short word in another script: a distance in a unit that the table lacks. */

@@ -5,20 +5,35 @@ import { othersOf } from '../buttons';
 import { stringOf } from '../fields';
 import type { NavigationReading } from '../reading';
 import type { Shape } from '../shape';
-import { saysOnly } from '../words';
+import { says, saysOnly } from '../words';
+import { distanceIn } from './distance';
 import { readLine, readLines, type Line } from './line';
 
 const GUIDANCE_NAME = /\b(nav|navi|navigation|navigating|guidance|directions|turn by turn)\b/;
+const MAP_PACKAGE = /navi|maps?\b/i;
+const TRACKING_NAME = /\b(track|record|workout)/;
 const TRIP_VIEW = /\b(remaining|arrival|eta|duration|total)\b/;
 
 function first(lines: Line[], field: keyof Line): string {
   return lines.find((line) => line[field] !== '')?.[field] ?? '';
 }
 
+/** Directions that nothing files as such: a distance, and one sign that it leads to a turn. */
+function givesDirections(shape: Shape): boolean {
+  const { bar, category, channel, packageName, lines, buttons } = shape;
+  if (bar || TRACKING_NAME.test(`${category} ${channel}`) || !lines.some(distanceIn)) return false;
+  const wording = [...lines, ...buttons.map(({ label }) => label)];
+  return (
+    (MAP_PACKAGE.test(packageName) && distanceIn(lines[0] ?? '')?.rest === '') ||
+    wording.some((text) => says(text, 'manoeuvre', 'navigation'))
+  );
+}
+
 export function readNavigation(shape: Shape, raw: RawNotification): NavigationReading | null {
   const declared = shape.category === 'navigation';
   if (!shape.ongoing) return null;
-  if (!declared && !GUIDANCE_NAME.test(`${shape.channel} ${shape.group}`)) return null;
+  const named = GUIDANCE_NAME.test(`${shape.channel} ${shape.group}`);
+  if (!declared && !named && !givesDirections(shape)) return null;
 
   const ofTrip = shape.viewTexts.filter(({ name }) => TRIP_VIEW.test(name)).map(({ text }) => text);
   const lines = readLines(shape.lines.filter((line) => !ofTrip.includes(line)));

@@ -1,7 +1,7 @@
 import type { Vocabulary } from './vocabulary';
 
 export const de: Vocabulary = {
-  snooze: 'schlummer*, später, erneut erinnern',
+  snooze: 'schlummer*, später, erneut erinnern, =erinnern',
   dismiss:
     'ausschalten, abstellen, verwerfen, beenden, schließen, stopp, stoppen, anhalten, abbrechen, deaktivieren, =aus, ignorieren',
   pause: 'pause, pausieren, anhalten',
@@ -20,11 +20,11 @@ export const de: Vocabulary = {
     'annehmen, akzeptieren, antworten, abheben, beitreten, beantworten, antwort, entgegennehmen',
   decline: 'ablehnen, abweisen',
   hangUp: 'auflegen, anruf beenden',
-  leave: 'verlassen',
-  call: '*anruf, *gespräch, telefonat, sprachchat, ruft an',
+  leave: 'verlassen, trennen, verbindung trennen',
+  call: '*anruf, *gespräch, telefonat, sprachchat, ruft an, besprechung, *konferenz',
   incoming: 'eingehend*, ruft an',
   callStatus:
-    'laufend*, aktuell*, aktiv*, ausgehend*, gehalten*, rufaufbau, läuft, verbind*, wählt, klingel*',
+    'laufend*, aktuell*, aktiv*, ausgehend*, gehalten*, rufaufbau, läuft, verbind*, wählt, klingel*, verbunden',
   callMedium: 'video, gruppen',
   callOver: 'verpasst*, entgangen*, beendet',
   filler: 'den, der, ein, mit',
@@ -34,4 +34,6 @@ export const de: Vocabulary = {
   units: 'meile, meilen, fuß, sm',
   leadIn: 'in, nach',
   navigation: 'navigation',
+  manoeuvre: 'abbiegen, links halten, rechts halten, geradeaus, wenden, kreisverkehr',
+  tap: 'tippen, tippe, antippen, zurück zum',
 };

@@ -3,7 +3,7 @@ import type { Vocabulary } from './vocabulary';
 export const en: Vocabulary = {
   snooze: 'snooze, remind me later, =later',
   dismiss:
-    "dismiss, stop, turn off, switch off, cancel, close, =off, =finish, =done, =ok, =exit, i'm up, end",
+    "dismiss, stop, turn off, switch off, cancel, close, =off, =finish, =done, =ok, =exit, i'm up, end, ignore",
   pause: 'pause',
   resume: 'resume, start, continue, play, unpause',
   paused: 'paused',
@@ -21,13 +21,13 @@ export const en: Vocabulary = {
   decline: 'decline, reject, refuse, deny',
   hangUp: 'hang up, hangup, end call',
   leave: 'leave, disconnect',
-  call: 'call, calling, voice chat, video chat, live stream',
+  call: 'call, calling, voice chat, video chat, live stream, meeting, huddle, conference, voice connected',
   incoming: 'incoming, is calling',
   callStatus:
-    'ongoing, outgoing, active, current, in progress, on hold, dialing, dialling, ringing, connecting, reconnecting',
+    'ongoing, outgoing, active, current, in progress, on hold, dialing, dialling, ringing, connecting, reconnecting, in use, connected',
   callMedium: 'voice, video, audio, group',
   callOver: 'missed, ended',
-  filler: 'the, a, in, on, with, as, only',
+  filler: 'the, a, in, on, with, as, only, to',
   screen: 'screen, screencast',
   recording: 'record*',
   sound: 'audio, sound, voice, microphone',
@@ -35,4 +35,7 @@ export const en: Vocabulary = {
     'm, km, ft, mi, yd, yds, nmi, meter, meters, metre, metres, kilometer, kilometers, kilometre, kilometres, foot, feet, mile, miles, yard, yards',
   leadIn: 'in, after',
   navigation: 'navigation, navigating',
+  manoeuvre:
+    'turn left, turn right, keep left, keep right, slight left, slight right, straight, u turn, roundabout',
+  tap: 'tap to, touch to, tap here, tap for, return to',
 };

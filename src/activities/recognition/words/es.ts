@@ -19,8 +19,8 @@ export const es: Vocabulary = {
   answer: 'responder, contestar, aceptar, descolgar, unirse',
   decline: 'rechazar, declinar',
   hangUp: 'colgar',
-  leave: 'cortar, salir, abandonar',
-  call: '*llamada, llamando, chat de voz, videochat',
+  leave: 'cortar, salir, abandonar, desconectar, desconectarse',
+  call: '*llamada, llamando, chat de voz, videochat, reunión',
   incoming: 'entrante',
   callStatus: 'en curso, en espera, saliente, activa, conectando, marcando',
   callMedium: 'voz, grupal',
@@ -32,4 +32,6 @@ export const es: Vocabulary = {
   units: 'metro, metros, kilómetros, pie, pies, milla, millas, yardas',
   leadIn: 'en, a, dentro de',
   navigation: 'navegación, navegando',
+  manoeuvre: 'a la izquierda, a la derecha, recto, rotonda',
+  tap: 'toca para, pulsa para, presiona para',
 };

@@ -1,7 +1,7 @@
 import type { Vocabulary } from './vocabulary';
 
 export const fr: Vocabulary = {
-  snooze: 'répéter, répétition, reporter, rappel, rappeler, différer, plus tard',
+  snooze: 'répéter, répétition, reporter, rappel, rappeler, différer, plus tard, arrêt momentané',
   dismiss:
     'quitter, arrêter, arrêt, rejeter, ignorer, désactiver, fermer, annuler, éteindre, terminer, mettre fin, =fin, finir',
   pause: 'pause, interrompre, suspendre, mettre en pause',
@@ -19,8 +19,8 @@ export const fr: Vocabulary = {
   answer: 'répondre, accepter, décrocher, rejoindre, prendre',
   decline: 'refuser, rejeter, décliner',
   hangUp: 'raccrocher',
-  leave: 'quitter, déconnecter',
-  call: 'appel, chat vocal',
+  leave: 'quitter, déconnecter, se déconnecter, déconnexion',
+  call: 'appel, chat vocal, réunion',
   incoming: 'entrant',
   callStatus: 'en cours, en attente, sortant, connexion, numérotation',
   callMedium: 'vocal, groupe',
@@ -32,4 +32,6 @@ export const fr: Vocabulary = {
   units: 'mètres, kilomètres, pi, pied, pieds',
   leadIn: 'dans, à',
   navigation: 'navigation en cours',
+  manoeuvre: 'à gauche, à droite, tout droit, demi tour, rond point',
+  tap: 'appuyez, appuyer, touchez',
 };

@@ -20,7 +20,7 @@ export const id: Vocabulary = {
   decline: 'tolak, menolak',
   hangUp: 'tutup telepon',
   leave: 'putuskan, tinggalkan',
-  call: 'panggilan, memanggil, obrolan suara',
+  call: 'panggilan, memanggil, obrolan suara, rapat',
   incoming: 'masuk',
   callStatus: 'berlangsung, ditangguhkan, menghubungkan',
   callMedium: 'suara, grup',
@@ -32,4 +32,6 @@ export const id: Vocabulary = {
   units: 'kaki, mil',
   leadIn: 'dalam, lagi, setelah',
   navigation: 'navigasi',
+  manoeuvre: 'belok, lurus, putar balik, bundaran',
+  tap: 'ketuk, sentuh untuk',
 };

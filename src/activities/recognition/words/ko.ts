@@ -19,9 +19,9 @@ export const ko: Vocabulary = {
   decline: '거부, 거절, 받지 않기',
   hangUp: '전화 끊기',
   leave: '끊기, 나가기, 떠나기',
-  call: '통화, 전화, 음성 대화, 음성 채팅',
+  call: '통화, 전화, 음성 대화, 음성 채팅, 회의',
   incoming: '수신',
-  callStatus: '현재, 대기 중, 거는 중, 진행 중, 연결 중, 발신',
+  callStatus: '현재, 대기 중, 거는 중, 진행 중, 연결 중, 발신, 통화 중, 회의 중',
   callMedium: '음성, 영상, 화상',
   callOver: '부재중, 종료됨',
   filler: '중, 하기',
@@ -31,4 +31,6 @@ export const ko: Vocabulary = {
   units: '미터, 킬로미터, 피트, 마일, 야드',
   leadIn: '앞, 후, 앞에서',
   navigation: '내비게이션',
+  manoeuvre: '좌회전, 우회전, 직진, 유턴',
+  tap: '탭하, 누르세요, 눌러',
 };

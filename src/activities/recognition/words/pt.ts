@@ -20,8 +20,8 @@ export const pt: Vocabulary = {
   answer: 'atender, aceitar, participar',
   decline: 'recusar, rejeitar, declinar',
   hangUp: 'encerrar chamada',
-  leave: 'desligar, sair',
-  call: '*chamada, ligação, chamando, ligando, chat de voz',
+  leave: 'desligar, sair, desconectar',
+  call: '*chamada, ligação, chamando, ligando, chat de voz, reunião',
   incoming: 'recebida, recebendo, a receber',
   callStatus: 'em andamento, em curso, em espera, discando, a marcar',
   callMedium: 'voz, grupo',
@@ -33,4 +33,6 @@ export const pt: Vocabulary = {
   units: 'quilômetros, quilómetros, pé, pés, milha, milhas, jardas',
   leadIn: 'em, a, daqui a',
   navigation: 'navegação, a navegar',
+  manoeuvre: 'à esquerda, à direita, em frente, rotatória, rotunda',
+  tap: 'toque para',
 };

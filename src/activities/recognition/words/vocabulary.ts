@@ -35,6 +35,8 @@ export interface Vocabulary {
   callOver: string;
   /** Articles and particles, as in "End the call". */
   filler: string;
+  /** Marks a hint such as "Tap to return". */
+  tap: string;
   screen: string;
   recording: string;
   sound: string;
@@ -44,6 +46,8 @@ export interface Vocabulary {
   leadIn: string;
   /** Titles that say only that the app is navigating. */
   navigation: string;
+  /** Words found only in directions, unlike "left" in "3 km left". */
+  manoeuvre: string;
 }
 
 export type Meaning = keyof Vocabulary;
