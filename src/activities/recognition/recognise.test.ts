@@ -78,6 +78,17 @@ describe('messages', () => {
   });
 });
 
+describe('the name of a song, a file or a pinned note', () => {
+  it.each(['Call in progress', 'Turn left in 300 m'])('is not believed: %s', (title) => {
+    const service = { title, flags: ['ongoing', 'foregroundService'] };
+    expect(read(service).kind).not.toBe('ignore');
+    expect(read({ ...service, hasMediaSession: true }).kind).toBe('ignore');
+    expect(read({ ...service, progress: { value: 1, max: 5 } }).kind).toBe('progress');
+    expect(read({ title, flags: ['ongoing'] }).kind).toBe('ignore');
+    expect(read({ title }).kind).toBe('notification');
+  });
+});
+
 describe('bad input', () => {
   it('cuts megabyte fields to the limits', () => {
     const huge = '12:3 é'.repeat(200_000);

@@ -18,7 +18,7 @@ function read(shape: Shape, raw: RawNotification, context: ReadingContext): Read
   if (call) return call.state === 'ringing' && raw.blockedByDnd ? null : call;
 
   // Music comes from the media session. Timers and recorders borrow MediaStyle without one.
-  if (raw.hasMediaSession && shape.category !== 'alarm') return null;
+  if (shape.hasMediaSession && shape.category !== 'alarm') return null;
   const live = readNavigation(shape, raw) ?? readRecording(shape) ?? readClock(shape, context);
   if (live || shape.template === 'MediaStyle') return live;
 

@@ -16,6 +16,7 @@ const BUILT_IN_RECORDERS = [
 const SYSTEM_UI = 'com.android.systemui';
 
 const SCREEN_RECORDER_NAME = /screen ?(rec|cam)/;
+const SCREEN_NAME = /\bscr(een|cast)/;
 const RECORDER_NAME = /record|captur/;
 const OTHER_USE_OF_SCREEN = /\b(screen ?shots?|cast|casting|mirror\w*|shar(e|ing)|stream\w*)\b/;
 
@@ -25,7 +26,11 @@ function isOfScreen({ channel, packageName, lines }: Shape): boolean {
   if (ofScreen.length > 0) {
     return RECORDER_NAME.test(names) || ofScreen.some((line) => says(line, 'recording'));
   }
-  return SCREEN_RECORDER_NAME.test(names) && !lines.some((line) => says(line, 'sound'));
+  const recordsScreen = SCREEN_NAME.test(names) && lines.some((line) => says(line, 'recording'));
+  return (
+    (recordsScreen || SCREEN_RECORDER_NAME.test(names)) &&
+    !lines.some((line) => says(line, 'sound'))
+  );
 }
 
 function startsRecording({ name, label }: Button): boolean {
@@ -46,7 +51,9 @@ export function readRecording(shape: Shape): RecordingReading | null {
   // Other recorders also keep a notification while they wait to be started.
   const buttons = clockButtons(shape);
   const waits = !ticker && !buttons.pause && shape.buttons.some(startsRecording);
-  if (waits || !(builtIn || ticker || buttons.dismiss || buttons.pause)) return null;
+  const stopsOnTap = shape.lines.some((line) => says(line, 'tap') && says(line, 'dismiss'));
+  const stoppable = buttons.dismiss || buttons.pause || stopsOnTap;
+  if (waits || !(builtIn || ticker || stoppable)) return null;
   return {
     kind: 'recording',
     paused: isPaused(shape, buttons),

@@ -46,6 +46,7 @@ export interface Shape {
   ongoing: boolean;
   /** It takes the whole screen or repeats its sound. */
   urgent: boolean;
+  hasMediaSession: boolean;
   title: string;
   text: string;
   subText: string;
@@ -133,6 +134,7 @@ export function shapeOf(raw: RawNotification, now: number): Shape {
     flags,
     ongoing: flags.includes('ongoing') || flags.includes('foregroundService'),
     urgent: raw.hasFullScreenIntent === true || flags.includes('insistent'),
+    hasMediaSession: raw.hasMediaSession === true,
     title,
     text,
     subText: lineOf(raw.subText),
@@ -144,4 +146,11 @@ export function shapeOf(raw: RawNotification, now: number): Shape {
     bar: barOf(raw),
     endlessBar: raw.progress?.indeterminate === true,
   };
+}
+
+/** Whether its words are a running service's own, and not the name of a song, a file or a note. */
+export function describesService(shape: Shape): boolean {
+  const { flags, hasMediaSession, category, bar, endlessBar } = shape;
+  const quotes = hasMediaSession || category === 'transport' || bar !== null || endlessBar;
+  return flags.includes('foregroundService') && !quotes;
 }

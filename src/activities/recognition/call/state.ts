@@ -1,5 +1,5 @@
 import type { CallReading } from '../reading';
-import type { Button, Shape } from '../shape';
+import { describesService, type Button, type Shape } from '../shape';
 import { says, saysOnly, type Meaning } from '../words';
 import { endsOnlyCalls, type CallButtons } from './buttons';
 import { isCallPhrase } from './caller';
@@ -19,7 +19,7 @@ function isWorded({ lines, app }: Shape): boolean {
 }
 
 /** A call needs a foreground service, and some apps give no other sign than "Call in progress". */
-function isCallService({ flags, lines }: Shape): boolean {
+function isCallService(shape: Shape): boolean {
   const reportsCall = (line: string): boolean => {
     const [clause = ''] = line.split(END_OF_CLAUSE);
     return (
@@ -28,7 +28,7 @@ function isCallService({ flags, lines }: Shape): boolean {
       saysOnly(clause, 'callStatus', 'call', 'callMedium', 'filler')
     );
   };
-  return flags.includes('foregroundService') && lines.some(reportsCall);
+  return describesService(shape) && shape.lines.some(reportsCall);
 }
 
 /** Whether its buttons prove a call that neither its category nor its channel declares. */

@@ -17,19 +17,23 @@ export interface ClockButtons {
   resume: Button | null;
 }
 
+function namesTime({ label }: Button): boolean {
+  return PLUS_A_NUMBER.test(label) || says(label, 'minutes');
+}
+
 /** Above zero for a button that snoozes, below for one that dismisses. */
 function leaning(button: Button): number {
   const snoozes = labelEvidence(button, 'snooze') + nameEvidence(button, SNOOZE_NAME);
   const stops = labelEvidence(button, 'dismiss');
   // In several languages "pause" is "stop" and one more word.
   if (labelEvidence(button, 'pause') > stops) return snoozes;
-  return snoozes - stops - nameEvidence(button, DISMISS_NAME);
+  const drawnAsStop = namesTime(button) ? 0 : nameEvidence(button, DISMISS_NAME);
+  return snoozes - stops - drawnAsStop;
 }
 
 function addTimeEvidence(button: Button): number {
   if (leaning(button) !== 0) return 0;
-  const worded = PLUS_A_NUMBER.test(button.label) || says(button.label, 'minutes');
-  return (worded ? EVIDENCE.wholeLabel : 0) + nameEvidence(button, ADD_NAME);
+  return (namesTime(button) ? EVIDENCE.wholeLabel : 0) + nameEvidence(button, ADD_NAME);
 }
 
 /** One more word makes "Restart" of "start", and in many languages "Start break" of "pause". */

@@ -4,7 +4,7 @@ import type { RawNotification } from '@/phone';
 import { othersOf } from '../buttons';
 import { stringOf } from '../fields';
 import type { NavigationReading } from '../reading';
-import type { Shape } from '../shape';
+import { describesService, type Shape } from '../shape';
 import { says, saysOnly } from '../words';
 import { distanceIn } from './distance';
 import { readLine, readLines, type Line } from './line';
@@ -20,13 +20,14 @@ function first(lines: Line[], field: keyof Line): string {
 
 /** Directions that nothing files as such: a distance, and one sign that it leads to a turn. */
 function givesDirections(shape: Shape): boolean {
-  const { bar, category, channel, packageName, lines, buttons } = shape;
-  if (bar || TRACKING_NAME.test(`${category} ${channel}`) || !lines.some(distanceIn)) return false;
+  const { category, channel, packageName, lines, buttons } = shape;
+  if (!describesService(shape) || TRACKING_NAME.test(`${category} ${channel}`)) return false;
+  if (!lines.some(distanceIn)) return false;
+  const [heading = ''] = lines;
+  const { distance, words } = readLine(heading);
+  if (MAP_PACKAGE.test(packageName) && distance && words !== heading) return true;
   const wording = [...lines, ...buttons.map(({ label }) => label)];
-  return (
-    (MAP_PACKAGE.test(packageName) && distanceIn(lines[0] ?? '')?.rest === '') ||
-    wording.some((text) => says(text, 'manoeuvre', 'navigation'))
-  );
+  return wording.some((text) => says(text, 'manoeuvre', 'navigation'));
 }
 
 export function readNavigation(shape: Shape, raw: RawNotification): NavigationReading | null {

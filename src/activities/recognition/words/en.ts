@@ -1,7 +1,7 @@
 import type { Vocabulary } from './vocabulary';
 
 export const en: Vocabulary = {
-  snooze: 'snooze, remind me later, =later',
+  snooze: 'snooze, remind me later, =later, remind me, remind later',
   dismiss:
     "dismiss, stop, turn off, switch off, cancel, close, =off, =finish, =done, =ok, =exit, i'm up, end, ignore",
   pause: 'pause',

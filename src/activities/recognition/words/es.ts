@@ -1,7 +1,7 @@
 import type { Vocabulary } from './vocabulary';
 
 export const es: Vocabulary = {
-  snooze: 'posponer, aplazar, repetir, postergar, dormitar',
+  snooze: 'posponer, aplazar, repetir, postergar, dormitar, más tarde, repetición',
   dismiss:
     'descartar, detener, parar, cancelar, apagar, desactivar, cerrar, ignorar, finalizar, terminar, rechazar, desestimar, =para',
   pause: 'pausa, pausar',

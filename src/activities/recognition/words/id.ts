@@ -1,7 +1,7 @@
 import type { Vocabulary } from './vocabulary';
 
 export const id: Vocabulary = {
-  snooze: 'tunda, jeda sebentar, tidur sebentar',
+  snooze: 'tunda, jeda sebentar, tidur sebentar, nanti, ingatkan',
   dismiss:
     'tutup, hentikan, menghentikan, berhenti, matikan, abaikan, keluar, batal, batalkan, akhiri, tolak, berhentikan, setop',
   pause: 'jeda',
@@ -16,7 +16,7 @@ export const id: Vocabulary = {
   hours: 'jam',
   minutes: 'mnt, menit',
   seconds: 'dtk, detik',
-  answer: 'jawab, terima, angkat, gabung, menerima',
+  answer: 'jawab, terima, angkat, gabung, menerima, bergabung',
   decline: 'tolak, menolak',
   hangUp: 'tutup telepon',
   leave: 'putuskan, tinggalkan',

@@ -1,9 +1,9 @@
 import type { Vocabulary } from './vocabulary';
 
 export const it: Vocabulary = {
-  snooze: 'posticipa, posponi, rimanda, rinvia, ritarda',
+  snooze: 'posticipa, posponi, rimanda, rinvia, ritarda, più tardi, ricorda, ricordamelo',
   dismiss:
-    'spegni, interrompi, ferma, ignora, rimuovi, chiudi, annulla, disattiva, termina, arresta',
+    'spegni, interrompi, ferma, ignora, rimuovi, chiudi, annulla, disattiva, termina, arresta, =fine',
   pause: 'pausa, sospendi',
   resume: 'riprendi, avvia, inizia, continua, continuare',
   paused: 'in pausa',

@@ -1,8 +1,8 @@
 import type { Vocabulary } from './vocabulary';
 
 export const ja: Vocabulary = {
-  snooze: 'スヌーズ, 再通知',
-  dismiss: '解除, 停止, ストップ, 破棄, 閉じる, 止める, 終了, キャンセル, 中止, やめる',
+  snooze: 'スヌーズ, 再通知, 後で, あとで',
+  dismiss: '解除, 停止, ストップ, 破棄, 閉じる, 止める, 終了, キャンセル, 中止, やめる, =オフ',
   pause: '一時停止, 中断',
   resume: '再開, 開始, スタート',
   paused: '一時停止, 中断',
@@ -18,7 +18,7 @@ export const ja: Vocabulary = {
   answer: '電話に出る, 応答, 同意, 受ける, 参加, 承諾, 承認, 通話に出る, 受け入れる',
   decline: '拒否, 辞退, 断る',
   hangUp: '電話を切る, 通話を切る',
-  leave: '切断, 退出',
+  leave: '切断, 退出, 退室, =切る',
   call: '通話, 着信, 電話, ボイスチャット, 会議, ミーティング',
   incoming: '着信',
   callStatus: '保留中, 発信中, 接続中, 継続中, 進行中, 呼び出し, 通話中, 会議中, ミーティング中',
@@ -31,6 +31,6 @@ export const ja: Vocabulary = {
   units: 'メートル, キロ, キロメートル, フィート, マイル, ヤード',
   leadIn: '先, この先, あと',
   navigation: 'ナビゲーション, ナビ中',
-  manoeuvre: '左折, 右折, 左方向, 右方向, 直進',
+  manoeuvre: '左折, 右折, 左方向, 右方向, 直進, 斜め左, 斜め右, 道なり',
   tap: 'タップ',
 };

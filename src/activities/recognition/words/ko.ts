@@ -1,7 +1,7 @@
 import type { Vocabulary } from './vocabulary';
 
 export const ko: Vocabulary = {
-  snooze: '다시 울림, 다시 알림, 스누즈, 미루기, 알림 일시중지',
+  snooze: '다시 울림, 다시 알림, 스누즈, 미루기, 알림 일시중지, 나중에',
   dismiss: '해제, 중지, 정지, 취소, 끄기, 닫기, 종료, 멈추기, 중단, 무시',
   pause: '일시중지, 일시 중지, 일시정지, 일시 정지',
   resume: '다시 시작, 시작, 계속, 재개',
@@ -15,10 +15,10 @@ export const ko: Vocabulary = {
   hours: '시간',
   minutes: '분',
   seconds: '=초',
-  answer: '=통화, 받기, 수락, 응답, 참여, =수신, =전화 수신',
+  answer: '=통화, 받기, 수락, 응답, 참여, =수신, =전화 수신, 참가',
   decline: '거부, 거절, 받지 않기',
   hangUp: '전화 끊기',
-  leave: '끊기, 나가기, 떠나기',
+  leave: '끊기, 나가기, 떠나기, 퇴장',
   call: '통화, 전화, 음성 대화, 음성 채팅, 회의',
   incoming: '수신',
   callStatus: '현재, 대기 중, 거는 중, 진행 중, 연결 중, 발신, 통화 중, 회의 중',
@@ -31,6 +31,6 @@ export const ko: Vocabulary = {
   units: '미터, 킬로미터, 피트, 마일, 야드',
   leadIn: '앞, 후, 앞에서',
   navigation: '내비게이션',
-  manoeuvre: '좌회전, 우회전, 직진, 유턴',
+  manoeuvre: '좌회전, 우회전, 직진, 유턴, 왼쪽 방향, 오른쪽 방향',
   tap: '탭하, 누르세요, 눌러',
 };

@@ -1,9 +1,9 @@
 import type { Vocabulary } from './vocabulary';
 
 export const nl: Vocabulary = {
-  snooze: 'snoozen, sluimer*, uitstellen',
+  snooze: 'snoozen, sluimer*, uitstellen, later herinneren, herinner mij',
   dismiss:
-    'uitzetten, stoppen, afwijzen, sluiten, negeren, uitschakelen, annuleren, beëindigen, negeer, beëindig',
+    'uitzetten, stoppen, afwijzen, sluiten, negeren, uitschakelen, annuleren, beëindigen, negeer, beëindig, =uit',
   pause: 'pauze, pauzeren, onderbreken, pauzeer',
   resume: 'hervat, hervatten, starten, doorgaan',
   paused: 'gepauzeerd, onderbroken',

@@ -1,7 +1,7 @@
 import type { Vocabulary } from './vocabulary';
 
 export const pt: Vocabulary = {
-  snooze: 'soneca, adiar, suspender',
+  snooze: 'soneca, adiar, suspender, mais tarde, lembrar, lembre me',
   dismiss:
     'encerrar, parar, dispensar, desativar, ignorar, desligar, descartar, fechar, cancelar, terminar, pare',
   pause: 'pausa, pausar, interromper',
@@ -17,7 +17,7 @@ export const pt: Vocabulary = {
   hours: 'hora, horas',
   minutes: 'minuto*',
   seconds: 'segundos',
-  answer: 'atender, aceitar, participar',
+  answer: 'atender, aceitar, participar, entrar',
   decline: 'recusar, rejeitar, declinar',
   hangUp: 'encerrar chamada',
   leave: 'desligar, sair, desconectar',
@@ -26,7 +26,7 @@ export const pt: Vocabulary = {
   callStatus: 'em andamento, em curso, em espera, discando, a marcar',
   callMedium: 'voz, grupo',
   callOver: 'perdida, não atendida, terminada, encerrada',
-  filler: 'do, de, a, da, com',
+  filler: 'do, de, a, da, com, na',
   screen: 'tela, ecrã',
   recording: 'grava*',
   sound: 'som, voz',

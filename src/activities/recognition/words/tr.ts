@@ -1,7 +1,7 @@
 import type { Vocabulary } from './vocabulary';
 
 export const tr: Vocabulary = {
-  snooze: 'ertele',
+  snooze: 'ertele, daha sonra, hatırlat, erteleme',
   dismiss: 'kapat, durdur, iptal, yoksay, bitir, sonlandır*, dur, vazgeç, yok say, reddet',
   pause: 'duraklat',
   resume: 'devam, devam et, devam ettir, sürdür, başlat',
