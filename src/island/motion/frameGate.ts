@@ -4,8 +4,13 @@ import type { Phone, Unsubscribe } from '@/phone';
 
 /** One frame to mount a change, one for the canvas to follow it, and one to spare. */
 const FRAMES_TO_SHOW = 3;
+/**
+ * `motionMs` is measured from this frame. The first frame's timestamp can predate the render that
+ * started the animation by the whole duration of that render.
+ */
+const FRAMES_TO_START = 3;
 /** No frame comes while the screen is off, so a wait must be able to end without one. */
-const PATIENCE_MS = 2 * SECOND;
+const FRAME_TIMEOUT_MS = 2 * SECOND;
 
 export type RequestFrame = (run: (timestamp: number) => void) => void;
 
@@ -19,7 +24,7 @@ export interface FrameGate {
 
 interface Wait {
   motionMs: number;
-  /** Counted from the first frame, however late the phone delivers that. */
+  framesToStart: number;
   endsAt: number | null;
   framesLeft: number;
   done(shown: boolean): void;
@@ -54,6 +59,8 @@ export function createFrameGate(
     frameRequested = false;
     alive = true;
     for (const wait of waits) {
+      wait.framesToStart -= 1;
+      if (wait.framesToStart > 0) continue;
       wait.endsAt ??= timestamp + wait.motionMs;
       if (timestamp >= wait.endsAt && --wait.framesLeft === 0) finish(wait, true);
     }
@@ -62,7 +69,7 @@ export function createFrameGate(
 
   function watchForStall(): void {
     alive = false;
-    checkAt(clock.now() + PATIENCE_MS);
+    checkAt(clock.now() + FRAME_TIMEOUT_MS);
   }
 
   function checkForStall(): void {
@@ -75,7 +82,8 @@ export function createFrameGate(
     return new Promise((done) => {
       if (waits.size === 0) watchForStall();
       else alive = true;
-      waits.add({ motionMs, endsAt: null, framesLeft: FRAMES_TO_SHOW, done });
+      const framesToStart = motionMs > 0 ? FRAMES_TO_START : 0;
+      waits.add({ motionMs, framesToStart, endsAt: null, framesLeft: FRAMES_TO_SHOW, done });
       tell();
     });
   }

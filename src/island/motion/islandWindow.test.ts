@@ -64,7 +64,14 @@ describe('frames', () => {
     const { gate, pass } = start();
     void gate.show(320);
     await pass(500, { screenOn: false });
-    expect(await pass(1000)).toBe(320 / FRAME_MS + 3);
+    expect(await pass(1000)).toBe(2 + 320 / FRAME_MS + 3);
+  });
+
+  test('a stale timestamp on the first frame does not shorten the animation', async () => {
+    const { gate, pass, sim, waiting } = start();
+    void gate.show(320);
+    waiting.pop()(sim.clock.now() - 150);
+    expect(await pass(1000)).toBeGreaterThan(320 / FRAME_MS + 3);
   });
 
   test('frames that never come are given up', async () => {
