@@ -111,7 +111,7 @@ export function cardScale({ content }: Shape, cardWidth: number): number {
 }
 
 /** The waist that joins a bubble to the pill as it pulls away, as the ends of two curves. */
-export interface Neck {
+interface Neck {
   fromX: number;
   toX: number;
   y: number;

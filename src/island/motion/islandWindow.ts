@@ -4,7 +4,7 @@ import { createFrameGate, type FrameGate, type RequestFrame } from './frameGate'
 import { createWindowKeeper, type MakeRoom } from './windowKeeper';
 
 /** One React root's say over the overlay window. */
-export interface IslandWindow {
+interface IslandWindow {
   gate: FrameGate;
   makeRoom: MakeRoom;
   /** Once this is given up, what the root had under way cannot overrule the next root. */

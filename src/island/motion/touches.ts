@@ -3,7 +3,7 @@ import type { Unsubscribe } from '@/phone';
 import type { IslandInput } from '../scene';
 import type { FrameGate } from './frameGate';
 
-export interface Touches extends IslandInput {
+interface Touches extends IslandInput {
   /** The touch has become a swipe, so the button that it started on must not act. */
   startDrag(): void;
 }

@@ -25,7 +25,7 @@ const ARRIVING = { ms: 280, easing: Easing.bezier(0.62, 0.12, 0.25, 1) };
 const LEAVING = { ms: 110, easing: Easing.bezier(0.25, 0.5, 0.5, 1) };
 const MOST_LEAVING = 2;
 
-export interface Fade {
+interface Fade {
   opacity: DerivedValue<number>;
   leaving: boolean;
   /** The side that it slides in from or out to: -1 left, 1 right, 0 neither. */

@@ -13,7 +13,7 @@ import { shownOf } from './shown';
 
 const SLIDERS = Object.keys(LOOK_RANGES) as (keyof typeof LOOK_RANGES)[];
 
-export interface IslandPreviewProps {
+interface IslandPreviewProps {
   look: Look;
   kind: ActivityKind;
   state: Exclude<IslandState, 'hidden'>;

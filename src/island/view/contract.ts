@@ -4,7 +4,7 @@ import type { Rect } from '@/phone';
 
 import type { Activity, Wording } from '../activity';
 
-export interface ActivityProps<Payload> {
+export interface CardProps<Payload> {
   activity: Activity<Payload>;
   wording: Wording;
   /** Moves on at each of the activity's ticks. */
@@ -18,19 +18,14 @@ export interface Slot {
   size: number;
 }
 
-export interface SlotProps<Payload> extends ActivityProps<Payload> {
+export interface SlotProps<Payload> extends CardProps<Payload> {
   slot: Slot;
   /** The activity's own preview line is showing under the slot. */
   announced?: boolean;
 }
 
-export interface CardProps<Payload> extends ActivityProps<Payload> {
-  /** Inside the card's padding. */
-  width: number;
-}
-
 /** What the shell paints for an activity on the island's one canvas, in the colours of its art. */
-export interface Scenery<Payload> {
+interface Scenery<Payload> {
   /** Where the waveform stands in the trailing slot, from the slot's right edge and middle. */
   waveformInSlot(slot: Slot): Rect;
   /** Where it stands in the card, from the top right corner inside the padding. */

@@ -11,7 +11,7 @@ const HOLD_MS = 400;
 const LONGEST_TAP_MS = 200;
 const DRAG_STARTS = 10;
 
-export interface Finger {
+interface Finger {
   press: SharedValue<number>;
   pullX: SharedValue<number>;
   pullY: SharedValue<number>;

@@ -10,7 +10,7 @@ import { shownOf, type Shown } from './shown';
 /** One event can change the scene a few times over. More than this before it shows is a flood. */
 const MOST_AT_ONCE = 5;
 
-export interface PacedScene {
+interface PacedScene {
   current(): Shown;
   subscribe(onChange: () => void): Unsubscribe;
 }

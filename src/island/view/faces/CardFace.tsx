@@ -42,10 +42,9 @@ export function CardFace({ activity, ...setting }: CardFaceProps): ReactNode {
   usePainting(activity, shift, { on: 'pill', progress, ...sceneryOf(activity, setting.layout) });
   const { Card } = viewsOf(activity);
   const wording = activity.wording(now);
-  const width = setting.layout.body.width - CARD_PADDING * 2;
   return (
     <CardFrame {...setting} wording={wording} shift={shift}>
-      <Card activity={activity} wording={wording} now={now} width={width} />
+      <Card activity={activity} wording={wording} now={now} />
     </CardFrame>
   );
 }

@@ -8,7 +8,7 @@ import { useTones } from '../useIsland';
 /** A card has only so much room, however large the phone's text is. */
 export const LARGEST_TEXT_SCALE = 1.25;
 
-export interface IslandTextProps extends Omit<TextProps, 'tone'> {
+interface IslandTextProps extends Omit<TextProps, 'tone'> {
   ink?: Ink;
 }
 
