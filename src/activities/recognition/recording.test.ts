@@ -23,6 +23,13 @@ describe('screen recording', () => {
     expect(read({ ...builtIn, channelId: 'screenshots' }).kind).toBe('ignore');
   });
 
+  it.each([
+    ['Tap to stop recording', 'recording'],
+    ['Tap to close', 'ignore'],
+  ])('classifies a recorder with no actions and the text "%s" as %s', (text, expectedKind) => {
+    expect(read({ flags: ['ongoing'], title: 'Screen recorder', text }).kind).toBe(expectedKind);
+  });
+
   it('is over while the file is being saved', () => {
     const progress = { value: 0, max: 0, indeterminate: true };
     expect(read({ ...recorder, progress }).kind).toBe('ignore');

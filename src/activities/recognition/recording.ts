@@ -10,6 +10,7 @@ import { says, saysOnly } from './words';
 const BUILT_IN_RECORDERS = [
   'com.samsung.android.app.smartcapture',
   'com.miui.screenrecorder',
+  'com.huawei.screenrecorder',
   'com.oplus.screenrecorder',
   'com.coloros.screenrecorder',
 ];
@@ -38,6 +39,11 @@ function startsRecording({ name, label }: Button): boolean {
   return /\b(record|start rec\w*)$/.test(name) || saysOnly(label, 'recording');
 }
 
+/** Matches "Tap to stop recording", but not an idle recorder's "Tap to close". */
+function isStopRecordingHint(line: string): boolean {
+  return says(line, 'tap') && says(line, 'dismiss', 'pause') && says(line, 'recording');
+}
+
 export function readRecording(shape: Shape): RecordingReading | null {
   const { packageName, channel, ongoing, bar, endlessBar, ticker } = shape;
   // A recorder that shows a bar is saving or sending a file.
@@ -51,8 +57,7 @@ export function readRecording(shape: Shape): RecordingReading | null {
   // Other recorders also keep a notification while they wait to be started.
   const buttons = clockButtons(shape);
   const waits = !ticker && !buttons.pause && shape.buttons.some(startsRecording);
-  const stopsOnTap = shape.lines.some((line) => says(line, 'tap') && says(line, 'dismiss'));
-  const stoppable = buttons.dismiss || buttons.pause || stopsOnTap;
+  const stoppable = buttons.dismiss || buttons.pause || shape.lines.some(isStopRecordingHint);
   if (waits || !(builtIn || ticker || stoppable)) return null;
   return {
     kind: 'recording',

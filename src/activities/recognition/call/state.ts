@@ -14,6 +14,13 @@ function saysOfCall({ lines }: Shape, meaning: Meaning): boolean {
   return lines.some((line) => says(line, 'call') && says(line, meaning));
 }
 
+/** Chinese and Japanese use the same string for "Call ended" and "End call". */
+function hasCallEndedText(shape: Shape): boolean {
+  const isEndCallLabel = (line: string): boolean =>
+    says(line, 'dismiss') && saysOnly(line, 'dismiss', 'call');
+  return saysOfCall(shape, 'callOver') || [shape.title, shape.text].some(isEndCallLabel);
+}
+
 function isWorded({ lines, app }: Shape): boolean {
   return lines.some((line) => isCallPhrase(line, app));
 }
@@ -76,7 +83,7 @@ export function stateOf(
   }
 
   const live = ongoing || urgent;
-  const over = besideCalls || saysOfCall(shape, 'callOver');
+  const over = besideCalls || hasCallEndedText(shape);
   if (over && !(live && end)) return null;
   if (answer && (end || live)) return 'ringing';
   if (live && ringsWithoutAnswer(shape, end)) return 'ringing';

@@ -37,5 +37,5 @@ export const en: Vocabulary = {
   navigation: 'navigation, navigating',
   manoeuvre:
     'turn left, turn right, keep left, keep right, slight left, slight right, straight, u turn, roundabout',
-  tap: 'tap to, touch to, tap here, tap for, return to',
+  tap: 'tap, touch, return to',
 };

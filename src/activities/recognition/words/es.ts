@@ -33,5 +33,5 @@ export const es: Vocabulary = {
   leadIn: 'en, a, dentro de',
   navigation: 'navegación, navegando',
   manoeuvre: 'a la izquierda, a la derecha, recto, rotonda',
-  tap: 'toca para, pulsa para, presiona para',
+  tap: 'toca, toque, pulsa, presiona',
 };

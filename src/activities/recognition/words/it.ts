@@ -33,5 +33,5 @@ export const it: Vocabulary = {
   leadIn: 'tra, fra',
   navigation: 'navigazione',
   manoeuvre: 'a sinistra, a destra, dritto, rotonda, rotatoria',
-  tap: 'tocca per, toccate',
+  tap: 'tocca, toccate',
 };

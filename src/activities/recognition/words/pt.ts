@@ -34,5 +34,5 @@ export const pt: Vocabulary = {
   leadIn: 'em, a, daqui a',
   navigation: 'navegação, a navegar',
   manoeuvre: 'à esquerda, à direita, em frente, rotatória, rotunda',
-  tap: 'toque para',
+  tap: 'toque',
 };
