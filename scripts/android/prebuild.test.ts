@@ -1,18 +1,19 @@
-import { cpSync, existsSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, rmSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
 import { XML } from 'expo/config-plugins';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { appConfigSchema } from '../../modules/phone/appConfig';
-import { filesUnder, read, runTool, scratchFolder } from './project';
+import { createTempDirectory, filesUnder, read, runTool } from './project';
 
 const MANIFEST = 'src/main/AndroidManifest.xml';
 const NEVER =
   /FINE_LOCATION|BACKGROUND_LOCATION|STORAGE|READ_MEDIA|RECORD_AUDIO|CALL_LOG|QUERY_ALL/;
 
-const copy = scratchFolder();
-const generated = path.join(copy, 'android');
+const projectDirectory = createTempDirectory();
+afterAll(() => rmSync(projectDirectory, { recursive: true }));
+const generated = path.join(projectDirectory, 'android');
 const ownModules = filesUnder('modules', /expo-module\.config\.json$/).map(path.dirname);
 const kotlinOf = (module) => filesUnder(`${module}/android/src/main`, /\.kt$/);
 const classOf = (file) => file.split('/java/')[1].replace('.kt', '').replaceAll('/', '.');
@@ -39,10 +40,10 @@ function expectClass(module, className) {
 
 beforeAll(async () => {
   for (const part of ['app.json', 'package.json', 'assets', 'plugins']) {
-    cpSync(part, path.join(copy, part), { recursive: true });
+    cpSync(part, path.join(projectDirectory, part), { recursive: true });
   }
-  symlinkSync(path.resolve('node_modules'), path.join(copy, 'node_modules'));
-  await runTool('expo', 'prebuild', copy, '--platform', 'android', '--no-install');
+  symlinkSync(path.resolve('node_modules'), path.join(projectDirectory, 'node_modules'));
+  await runTool('expo', 'prebuild', projectDirectory, '--platform', 'android', '--no-install');
   app = (await parse(generated, 'app', MANIFEST)).manifest;
 
   linked = (await autolink('resolve')).modules.flatMap((module) => module.projects);
@@ -151,7 +152,9 @@ test('Reanimated keeps settled styles itself, since no timer runs to hand them t
   const flag = 'FORCE_REACT_RENDER_FOR_SETTLED_ANIMATIONS';
   const known = read('node_modules/react-native-reanimated/src/featureFlags/staticFlags.json');
   expect(JSON.parse(known)).toHaveProperty(flag);
-  expect(JSON.parse(read(copy, 'package.json')).reanimated.staticFeatureFlags[flag]).toBe(false);
+  expect(
+    JSON.parse(read(projectDirectory, 'package.json')).reanimated.staticFeatureFlags[flag],
+  ).toBe(false);
 });
 
 test('releases are signed from the environment, and the launcher has a themed icon', () => {

@@ -1,10 +1,8 @@
 import { execFile } from 'node:child_process';
-import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, readFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-
-import { afterAll } from 'vitest';
 
 export function read(...parts: string[]): string {
   return readFileSync(path.join(...parts), 'utf8');
@@ -16,11 +14,9 @@ export function filesUnder(folder: string, pattern: RegExp): string[] {
   return names.map((name) => path.join(folder, name)).filter((file) => pattern.test(file));
 }
 
-/** A folder outside the work tree that goes when the tests end. */
-export function scratchFolder(): string {
-  const folder = mkdtempSync(path.join(tmpdir(), 'eyot-'));
-  afterAll(() => rmSync(folder, { recursive: true }));
-  return folder;
+/** The caller removes the directory. */
+export function createTempDirectory(): string {
+  return mkdtempSync(path.join(tmpdir(), 'eyot-'));
 }
 
 /** Runs one of the project's tools offline, as for a release, and returns what it printed. */
