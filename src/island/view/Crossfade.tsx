@@ -19,6 +19,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { FrameGateContext, useFramesToShow } from '../motion/useFrames';
 import { useMotionMs } from '../motion/useMotionMs';
+import { LockedContext } from './useIsland';
 
 /** What leaves is nearly gone before what arrives can be read, so that the two never muddle. */
 const ARRIVING = { ms: 280, easing: Easing.bezier(0.62, 0.12, 0.25, 1) };
@@ -79,12 +80,19 @@ interface CrossfadeProps {
 
 export function Crossfade({ id, turn = 0, children }: CrossfadeProps): ReactNode {
   const leavingMs = useMotionMs(LEAVING.ms);
+  const locked = use(LockedContext);
+  const [wasLocked, setWasLocked] = useState(locked);
   const [last, setLast] = useState({ id, children });
   const [leaving, setLeaving] = useState<(typeof last)[]>([]);
   if (last.id !== id || last.children !== children) setLast({ id, children });
   if (last.id !== id) {
     const others = [...leaving, last].filter((each) => each.id !== null && each.id !== id);
     setLeaving(leavingMs > 0 ? others.slice(-MOST_LEAVING) : []);
+  }
+  if (locked !== wasLocked) {
+    setWasLocked(locked);
+    // Layers rendered before the lock may be private, so they unmount without a fade.
+    if (locked) setLeaving([]);
   }
   useFramesToShow();
 

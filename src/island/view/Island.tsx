@@ -44,8 +44,6 @@ export interface Host {
   frame(island: Rect): Framing;
   /** Whenever this changes, the island takes its new shape without a morph. */
   cut: string;
-  /** Locking drops what was showing without a fade, since it may be private. */
-  locked: boolean;
   drawsCamera: boolean;
 }
 
@@ -115,12 +113,7 @@ export function Island({ shown, look, screen, host }: IslandProps): ReactNode {
                         testID={area ? testID : undefined}
                         style={[styles.pill, clipped]}
                       >
-                        <Faces
-                          key={String(host.locked)}
-                          shown={shown}
-                          layout={layout}
-                          onCardHeight={setCardHeight}
-                        />
+                        <Faces shown={shown} layout={layout} onCardHeight={setCardHeight} />
                       </Animated.View>
                     </GestureDetector>
                     <Bubble

@@ -28,7 +28,6 @@ function previewHost(look: Look, screenWidth: number, viewport: Size): Host {
     frame: (island) => frameIsland(island, screenWidth, viewport),
     // A morph would trail behind a dragged slider.
     cut: [viewport.width, ...SLIDERS.map((field) => look[field])].join(),
-    locked: false,
     drawsCamera: true,
   };
 }

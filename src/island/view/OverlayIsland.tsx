@@ -14,6 +14,7 @@ import { Contained } from './Contained';
 import { Island, UNMIRRORED, type Host } from './Island';
 import { paceScene } from './pace';
 import type { Shown } from './shown';
+import { LockedContext } from './useIsland';
 
 function PlacedIsland({ shown, makeRoom }: { shown: Shown; makeRoom: MakeRoom }): ReactNode {
   const { facts, stores, island } = useRuntime();
@@ -27,13 +28,14 @@ function PlacedIsland({ shown, makeRoom }: { shown: Shown; makeRoom: MakeRoom })
     frame: () => ({ left, top, zoom: 1 }),
     // A morph cannot carry over to a canvas that has moved, or a screen that turned or slept.
     cut: [left, top, screen.width, screen.height, screen.on].join(),
-    locked: screen.locked,
     drawsCamera: false,
   };
   return (
     <View style={[styles.screen, UNMIRRORED]}>
       <View style={[styles.canvas, { left, top, width, height }]}>
-        <Island shown={shown} look={look} screen={screen} host={host} />
+        <LockedContext value={screen.locked}>
+          <Island shown={shown} look={look} screen={screen} host={host} />
+        </LockedContext>
       </View>
     </View>
   );

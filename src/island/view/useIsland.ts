@@ -16,6 +16,9 @@ export const LoopingContext = createContext(false);
 /** Whether the window has focus for a reply. */
 export const TypingContext = createContext(false);
 
+/** Whether the phone is locked. */
+export const LockedContext = createContext(false);
+
 export function useTones(): Tones {
   return use(TonesContext);
 }

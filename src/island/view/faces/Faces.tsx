@@ -47,9 +47,11 @@ function FrontFace({ shown, layout: { compact, card }, onCardHeight }: FacesProp
 export function Faces(props: FacesProps): ReactNode {
   const { state, front, turn, previewLine } = props.shown;
   const { outline, compact } = props.layout;
+  // The red dot displaces a slot, whose content cross-fades to its new position.
+  const faceId = `${state} ${front?.id} ${Boolean(compact?.dot)}`;
   return (
     <>
-      <Crossfade id={state === 'hidden' ? null : `${state} ${front?.id}`} turn={turn}>
+      <Crossfade id={state === 'hidden' ? null : faceId} turn={turn}>
         <FrontFace {...props} />
       </Crossfade>
       <Crossfade id={compact?.dot ? 'dot' : null}>
