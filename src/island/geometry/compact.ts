@@ -87,12 +87,28 @@ function withBubble(site: Site, row: Rect): { row: Rect; bubble: Rect | null } {
   return best ?? { row, bubble: null };
 }
 
-function takeDot(slot: Rect, size: number): { trailing: Rect; dot: Rect | null } {
-  if (slot.width < size) return { trailing: slot, dot: null };
+type Slots = Pick<CompactLayout, 'leading' | 'trailing' | 'dot'>;
+
+/** Takes the red dot's space from the trailing slot, or from the leading one if that is too narrow. */
+function reserveDot(slots: Slots, size: number): Slots {
+  const name = slots.trailing.width >= size ? 'trailing' : 'leading';
+  const slot = slots[name];
+  if (slot.width < size) return slots;
   const x = rightOf(slot) - size;
   return {
-    trailing: between(slot, slot.x, x - DOT_GAP),
+    ...slots,
+    [name]: between(slot, slot.x, x - DOT_GAP),
     dot: { x, y: centreOf(slot).y - size / 2, width: size, height: size },
+  };
+}
+
+/** Narrows each slot, towards its own end of the pill, to at most its width in `limits`. */
+function limitSlotWidths({ leading, trailing, dot }: Slots, limits: Slots): Slots {
+  const trailingWidth = Math.min(trailing.width, limits.trailing.width);
+  return {
+    leading: { ...leading, width: Math.min(leading.width, limits.leading.width) },
+    trailing: { ...trailing, x: rightOf(trailing) - trailingWidth, width: trailingWidth },
+    dot,
   };
 }
 
@@ -102,10 +118,16 @@ export function compactLayout(site: Site, extras: Extras): CompactLayout {
   const wide = fitted(home, width, laneOf(site));
   const { row, bubble } = extras.bubble ? withBubble(site, wide) : { row: wide, bubble: null };
 
-  const pictureSize = pictureSizeFor(Math.min(row.height, row.width / 3.5));
+  // A line widens the pill but not its slots, whose content would reflow before the pill had grown.
+  const withoutLine = extras.line ? compactLayout(site, { ...extras, line: false }) : null;
+  const pictureSize =
+    withoutLine?.pictureSize ?? pictureSizeFor(Math.min(row.height, row.width / 3.5));
   const padding = Math.min(Math.round(pictureSize / 3) + (row.height > 60 ? 4 : 0), row.width / 12);
   const inside = between(row, row.x + padding, rightOf(row) - padding * 1.4);
-  const [leading, end] = slotsIn(site, inside, pictureSize, 0.48);
+  const [leading, trailing] = slotsIn(site, inside, pictureSize, 0.48);
+  let slots: Slots = { leading, trailing, dot: null };
+  if (extras.dot) slots = reserveDot(slots, clamp(pictureSize / 3, 6, 10));
+  if (withoutLine) slots = limitSlotWidths(slots, withoutLine);
 
   const line = extras.line
     ? {
@@ -121,8 +143,7 @@ export function compactLayout(site: Site, extras: Extras): CompactLayout {
     : cornerRadiusDp;
   return {
     outline: outlineAround(site, { ...row, height }, radius),
-    leading,
-    ...(extras.dot ? takeDot(end, clamp(pictureSize / 3, 6, 10)) : { trailing: end, dot: null }),
+    ...slots,
     pictureSize,
     line,
     bubble: bubble && floating(site, bubble, cornerRadiusDp),

@@ -6,7 +6,7 @@ import { DEFAULT_LOOK, LOOK_RANGES } from '@/stores/look';
 import { areaAround, canvasBounds } from './area';
 import { frameIsland, upright } from './framing';
 import { layoutOf, poseOf } from './layout';
-import { shapeOf } from './pose';
+import { getBubbleIconOpacity, shapeOf, UNTOUCHED } from './pose';
 import { bottomOf, centreOf, contains, grown, overlaps, rightOf } from './rect';
 import { siteOf } from './site';
 
@@ -35,6 +35,36 @@ describe('the default island', () => {
   });
 });
 
+test.each(['leading', 'trailing'])('a message line does not widen the %s slot', (name) => {
+  const withLine = layout('compact', { extras: { line: true } }).compact;
+  expect(withLine[name].width).toBe(layout('compact').compact[name].width);
+});
+
+test('a pill barely wider than a notch keeps a slot on each side of it', () => {
+  const cutout = { x: 125, y: 0, width: 140, height: 30 };
+  const { trailing } = layout('compact', { look: { widthDp: 212 }, screen: { cutout } }).compact;
+  expect(trailing.x).toBeGreaterThan(rightOf(cutout));
+  expect(trailing.width).toBeGreaterThan(20);
+});
+
+describe('the bubble’s icon', () => {
+  const pose = poseOf(layout('compact', { extras: { bubble: true } }), {
+    left: 0,
+    top: 0,
+    zoom: 1,
+  });
+
+  test('is transparent while a collapsing card still covers the bubble', () => {
+    const collapsing = { ...pose, x: 67, width: 256, split: 0.75 };
+    expect(getBubbleIconOpacity(shapeOf(collapsing, UNTOUCHED, PHONE.width))).toBe(0);
+  });
+
+  test('stays opaque while the pill is dragged towards the pressed bubble', () => {
+    const touch = { ...UNTOUCHED, bubblePress: 1, pullX: 200 };
+    expect(getBubbleIconOpacity(shapeOf(pose, touch, PHONE.width))).toBe(1);
+  });
+});
+
 test('a card is 408 wide at most', () => {
   const screen = { width: 844, height: 390, cutout: null };
   expect(layout('expanded', { screen }).outline).toMatchObject({ x: 218, width: 408 });
@@ -52,7 +82,10 @@ test('the older style hangs from the top edge, deeper by the vertical offset', (
 });
 
 test('a wide pill narrows for the bubble and stays centred on the camera', () => {
-  const { outline, bubble } = layout('compact', { look: { widthDp: 400 }, extras: { bubble: true } });
+  const { outline, bubble } = layout('compact', {
+    look: { widthDp: 400 },
+    extras: { bubble: true },
+  });
   expect(centreOf(outline).x).toBe(centreOf(CAMERA).x);
   expect(bubble.x).toBe(rightOf(outline) + 8);
 });
@@ -69,15 +102,15 @@ test('with a camera in the right corner, the slots and the bubble stand left of 
   expect(Math.min(compact.leading.width, compact.trailing.width)).toBeGreaterThan(70);
 });
 
-test.each([
-  [{ x: 14, y: 342, width: 24, height: 30 }],
-  [{ x: 806, y: 18, width: 24, height: 30 }],
-])('a turned screen is previewed upright', (cutout) => {
-  expect(upright({ width: 844, height: 390, cutout })).toEqual({
-    ...PHONE,
-    cutout: { x: 18, y: 14, width: 30, height: 24 },
-  });
-});
+test.each([[{ x: 14, y: 342, width: 24, height: 30 }], [{ x: 806, y: 18, width: 24, height: 30 }]])(
+  'a turned screen is previewed upright',
+  (cutout) => {
+    expect(upright({ width: 844, height: 390, cutout })).toEqual({
+      ...PHONE,
+      cutout: { x: 18, y: 14, width: 30, height: 24 },
+    });
+  },
+);
 
 describe('any look on any screen', () => {
   const between = (min, max) => fc.integer({ min, max });
@@ -92,7 +125,11 @@ describe('any look on any screen', () => {
     cornersOn: fc.boolean(),
   });
   const holes = fc.record({ y: between(4, 24), width: between(16, 70), height: between(16, 36) });
-  const notches = fc.record({ y: fc.constant(0), width: between(30, 210), height: between(20, 56) });
+  const notches = fc.record({
+    y: fc.constant(0),
+    width: between(30, 210),
+    height: between(20, 56),
+  });
   const screens = fc
     .record({
       width: between(320, 800),
@@ -124,8 +161,11 @@ describe('any look on any screen', () => {
     .map(({ look, screen, state, extras, cardHeight }) => {
       const site = siteOf({ ...DEFAULT_LOOK, ...look }, screen);
       const laid = layoutOf(site, state, extras, cardHeight);
-      const { leading, trailing, dot, line, source, status, body } = laid.compact ?? laid.card ?? {};
-      const parts = [leading, trailing, dot, line, source, status, body].filter((part) => part?.width);
+      const { leading, trailing, dot, line, source, status, body } =
+        laid.compact ?? laid.card ?? {};
+      const parts = [leading, trailing, dot, line, source, status, body].filter(
+        (part) => part?.width,
+      );
       return { ...laid, site, screen, extras, parts, whole: { x: 0, y: 0, ...screen } };
     });
   const always = (holds, ...more) =>
@@ -155,6 +195,21 @@ describe('any look on any screen', () => {
     always(({ compact, extras }) => !compact || !extras.bubble || compact.bubble !== null);
   });
 
+  test('shows the red dot whenever either slot has room for it', () => {
+    always(({ compact, extras }) => {
+      if (!compact || !extras.dot) return true;
+      return compact.dot !== null || Math.max(compact.leading.width, compact.trailing.width) < 10;
+    });
+  });
+
+  test('shows the bubble’s icon opaque at rest', () => {
+    always((island) => {
+      const pose = poseOf(island, { left: 0, top: 0, zoom: 1 });
+      const shape = shapeOf(pose, UNTOUCHED, island.screen.width);
+      return !island.compact?.bubble || getBubbleIconOpacity(shape) === 1;
+    });
+  });
+
   test('stays inside its window and its canvas, whatever a finger does', () => {
     const pull = between(-900, 900);
     const press = fc.constantFrom(0, 0.5, 1);
@@ -173,7 +228,12 @@ describe('any look on any screen', () => {
     always(
       ({ outline, screen }, viewport) => {
         const { left, top, zoom } = frameIsland(outline, screen.width, viewport);
-        const seen = { x: left, y: top, width: viewport.width / zoom, height: viewport.height / zoom };
+        const seen = {
+          x: left,
+          y: top,
+          width: viewport.width / zoom,
+          height: viewport.height / zoom,
+        };
         return contains(seen, outline);
       },
       fc.record({ width: between(200, 700), height: between(60, 260) }),

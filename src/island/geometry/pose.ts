@@ -9,6 +9,8 @@ export const PLAY = { sideways: 9, down: 5 };
 const MOST_SQUASH = 12;
 const SWELL = { dp: 4, most: 0.08 };
 const TUCKED_BUBBLE = 0.6;
+/** The bubble's icon fades in over this much travel, centred on where the outlines separate. */
+const ICON_FADE_DISTANCE = 10;
 
 /** The island at one moment of a morph. Every field is a number, so that poses can be mixed. */
 export interface Pose extends Outline, Framing {
@@ -108,6 +110,13 @@ export function insideBoth(shape: Shape, last: Shape): Shape {
 export function cardScale({ content }: Shape, cardWidth: number): number {
   'worklet';
   return Math.min(content.width / cardWidth, 1);
+}
+
+/** The bubble's icon is drawn above the pill, so it is transparent until it has cleared the pill. */
+export function getBubbleIconOpacity({ bubble, pose }: Shape): number {
+  'worklet';
+  const gap = Math.max(bubble.x - rightOf(pose), pose.x - rightOf(bubble));
+  return clamp((gap + ICON_FADE_DISTANCE / 2) / ICON_FADE_DISTANCE, 0, 1);
 }
 
 /** The waist that joins a bubble to the pill as it pulls away, as the ends of two curves. */

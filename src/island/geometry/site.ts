@@ -80,7 +80,8 @@ export function outlineAround(site: Site, body: Rect, radius: number): Outline {
 
 /**
  * Shares a row between two slots: either side of the camera, or side by side where one side of it
- * has less than `least`. Side by side, the first takes `share` of the room.
+ * has less than `least`, unless that would only narrow the second slot. Side by side, the first
+ * takes `share` of the room.
  */
 export function slotsIn({ camera }: Site, row: Rect, least: number, share: number): [Rect, Rect] {
   let room = row;
@@ -90,6 +91,8 @@ export function slotsIn({ camera }: Site, row: Rect, least: number, share: numbe
     const after = between(row, Math.min(rightOf(avoided), rightOf(row)), rightOf(row));
     if (Math.min(before.width, after.width) >= least) return [before, after];
     room = before.width > after.width ? before : after;
+    const remainingWidth = room.width - least - GAP_BETWEEN_SLOTS;
+    if (room === before && after.width > remainingWidth) return [before, after];
   }
   const split = room.x + clamp(room.width * share, least, room.width);
   const second = Math.min(split + GAP_BETWEEN_SLOTS, rightOf(room));

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { viewsOf } from '@/activities/views';
 
 import type { Activity } from '../../activity';
 import { pictureSizeFor } from '../../geometry/compact';
+import { getBubbleIconOpacity } from '../../geometry/pose';
 import { centreOf } from '../../geometry/rect';
 import { Contained } from '../Contained';
 import { Crossfade } from '../Crossfade';
@@ -52,10 +53,10 @@ function BubbleFace({ activity, size, onPressed }: BubbleProps<Activity>): React
 export function Bubble({ activity, size, onPressed }: BubbleProps<Activity | null>): ReactNode {
   const { shape } = useShell();
   const riding = useAnimatedStyle(() => {
-    const { bubble, pose } = shape.get();
+    const { bubble } = shape.get();
     const { x, y } = centreOf(bubble);
     return {
-      opacity: interpolate(pose.split, [0.6, 0.95], [0, 1], 'clamp'),
+      opacity: getBubbleIconOpacity(shape.get()),
       transform: [
         { translateX: x - size / 2 },
         { translateY: y - size / 2 },
