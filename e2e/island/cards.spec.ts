@@ -34,6 +34,14 @@ test('a live stream has no seek bar, and cannot skip', async ({ phone }) => {
   await expect(phone.island.getByRole('button', { name: 'Pause' })).toBeEnabled();
 });
 
+test('a failure message has an opaque background over the music backdrop', async ({ phone }) => {
+  await playSong(phone);
+  await expand(phone);
+  await phone.run(({ sim }) => sim.refuse('media'));
+  await phone.card.getByRole('button', { name: 'Pause' }).click();
+  await expect(phone.card.getByRole('alert')).toHaveCSS('background-color', 'rgb(0, 0, 0)');
+});
+
 test('a draft outlives a call, a rotation, a collapse and a failed send', async ({
   phone,
   page,

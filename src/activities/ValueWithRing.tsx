@@ -11,12 +11,13 @@ interface ValueWithRingProps extends Pick<SlotProps<unknown>, 'slot'> {
 
 /** A trailing slot that gives a level both as a figure and as a ring. */
 export function ValueWithRing({ slot, value, progress, ink }: ValueWithRingProps): ReactNode {
+  const ringSize = slot.size * 0.75;
   return (
     <>
-      <SlotText slot={slot} beside={progress !== null}>
+      <SlotText slot={slot} iconWidth={progress === null ? undefined : ringSize}>
         {value}
       </SlotText>
-      {progress !== null && <ProgressRing progress={progress} size={slot.size * 0.75} ink={ink} />}
+      {progress !== null && <ProgressRing progress={progress} size={ringSize} ink={ink} />}
     </>
   );
 }

@@ -58,7 +58,7 @@ function Trailing({ activity, wording, slot }: SlotProps<AlarmPayload>): ReactNo
   );
 }
 
-function Card({ activity, wording, now }: CardProps<AlarmPayload>): ReactNode {
+function Card({ activity, wording, now, narrow }: CardProps<AlarmPayload>): ReactNode {
   const left = activity.progress?.(now) ?? null;
   const glyph = glyphOf(activity.payload);
   const ink = inkOf(activity.payload);
@@ -74,7 +74,7 @@ function Card({ activity, wording, now }: CardProps<AlarmPayload>): ReactNode {
     <>
       <Headline picture={picture} title={wording.title} detail={wording.detail}>
         {wording.value !== undefined && (
-          <IslandText variant="largeTitle" font="semibold" ink={ink} tabular>
+          <IslandText variant={narrow ? 'title' : 'largeTitle'} font="semibold" ink={ink} tabular>
             {wording.value}
           </IslandText>
         )}

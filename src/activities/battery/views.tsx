@@ -29,14 +29,22 @@ const SIGNS: Record<ChargeNews, { glyph: GlyphName; hue?: Hue }> = {
   low: { glyph: 'alert-circle', hue: 'red' },
 };
 
+/** Widths relative to the slot's size. */
+const ICON_SCALE = 0.7;
+const CELL_SCALE = 0.9;
+
 function Leading({ activity, slot }: SlotProps<BatteryPayload>): ReactNode {
   const { news } = activity.payload;
   return (
     <>
       <Pulse briefly active={news === 'charging'}>
-        <Glyph name={SIGNS[news].glyph} size={slot.size * 0.7} ink={SIGNS[news].hue ?? 'muted'} />
+        <Glyph
+          name={SIGNS[news].glyph}
+          size={slot.size * ICON_SCALE}
+          ink={SIGNS[news].hue ?? 'muted'}
+        />
       </Pulse>
-      <SlotText slot={slot} beside>
+      <SlotText slot={slot} iconWidth={slot.size * ICON_SCALE}>
         {SHORT_TITLES[news]}
       </SlotText>
     </>
@@ -46,13 +54,17 @@ function Leading({ activity, slot }: SlotProps<BatteryPayload>): ReactNode {
 function Level({ activity, slot }: SlotProps<BatteryPayload>): ReactNode {
   const { news, percent } = activity.payload;
   const ink = SIGNS[news].hue ?? 'text';
-  return <Cell percent={percent} width={slot.size * 0.9} ink={ink} />;
+  return <Cell percent={percent} width={slot.size * CELL_SCALE} ink={ink} />;
 }
 
 function Trailing(props: SlotProps<BatteryPayload>): ReactNode {
   return (
     <>
-      <SlotText slot={props.slot} ink={SIGNS[props.activity.payload.news].hue} beside>
+      <SlotText
+        slot={props.slot}
+        ink={SIGNS[props.activity.payload.news].hue}
+        iconWidth={props.slot.size * CELL_SCALE}
+      >
         {props.wording.value}
       </SlotText>
       <Level {...props} />
@@ -60,7 +72,7 @@ function Trailing(props: SlotProps<BatteryPayload>): ReactNode {
   );
 }
 
-function Card({ activity, wording }: CardProps<BatteryPayload>): ReactNode {
+function Card({ activity, wording, narrow }: CardProps<BatteryPayload>): ReactNode {
   const { news, percent } = activity.payload;
   const { glyph, hue } = SIGNS[news];
   const picture = (
@@ -71,7 +83,7 @@ function Card({ activity, wording }: CardProps<BatteryPayload>): ReactNode {
   return (
     <>
       <Headline picture={picture} title={wording.title} detail={wording.detail}>
-        <IslandText variant="figure" ink={hue} tabular>
+        <IslandText variant={narrow ? 'title' : 'figure'} ink={hue} tabular>
           {wording.value}
         </IslandText>
       </Headline>

@@ -15,17 +15,20 @@ import { ValueWithRing } from '../ValueWithRing';
 import { DEVICE_GLYPHS, DeviceLevel, DeviceList, levelInk } from './DeviceList';
 import type { BluetoothPayload } from './index';
 
+/** Relative to the slot's size. */
+const ICON_SCALE = 0.75;
+
 function Kind({ activity, slot }: SlotProps<BluetoothPayload>): ReactNode {
   const { device, connected } = activity.payload;
   const ink = connected ? 'text' : 'muted';
-  return <Glyph name={DEVICE_GLYPHS[device.kind]} size={slot.size * 0.75} ink={ink} />;
+  return <Glyph name={DEVICE_GLYPHS[device.kind]} size={slot.size * ICON_SCALE} ink={ink} />;
 }
 
 function Leading(props: SlotProps<BluetoothPayload>): ReactNode {
   return (
     <>
       <Kind {...props} />
-      <SlotText slot={props.slot} beside>
+      <SlotText slot={props.slot} iconWidth={props.slot.size * ICON_SCALE}>
         {props.wording.title}
       </SlotText>
     </>

@@ -28,17 +28,20 @@ function Eye({ slot }: SlotProps<GlancePayload>): ReactNode {
   return <Glyph name="eye" size={slot.size * 0.75} ink="muted" />;
 }
 
-function Card({ activity, now }: CardProps<GlancePayload>): ReactNode {
+function Card({ activity, now, narrow }: CardProps<GlancePayload>): ReactNode {
   const { well } = useTones();
   return (
     <>
       <View style={styles.tiles}>
         {activity.payload.tilesAt(now).map((tile) => (
-          <View key={tile.about} style={[styles.tile, { backgroundColor: well }]}>
+          <View
+            key={tile.about}
+            style={[styles.tile, narrow && styles.narrowTile, { backgroundColor: well }]}
+          >
             <View style={styles.sign}>
               <Sign tile={tile} />
             </View>
-            <IslandText variant="headline" tabular>
+            <IslandText variant={narrow ? 'strong' : 'headline'} tabular>
               {tile.value}
             </IslandText>
             <IslandText variant="caption" ink="muted" numberOfLines={2}>
@@ -57,5 +60,6 @@ export const glanceViews: ActivityViews<GlancePayload> = { Leading: Eye, Bubble:
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: 8 },
   tile: { flex: 1, borderRadius: 16, paddingVertical: 10, paddingLeft: 12, paddingRight: 6 },
+  narrowTile: { paddingLeft: 8, paddingRight: 2 },
   sign: { height: 20, justifyContent: 'center', alignItems: 'flex-start' },
 });

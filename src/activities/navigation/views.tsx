@@ -45,9 +45,10 @@ function Trailing({ wording, slot }: SlotProps<NavigationPayload>): ReactNode {
   );
 }
 
-function Card({ activity, wording, now }: CardProps<NavigationPayload>): ReactNode {
+function Card({ activity, wording, now, narrow }: CardProps<NavigationPayload>): ReactNode {
   const done = activity.progress?.(now) ?? null;
-  const onlyControl = activity.controls.length === 1 ? activity.controls[0] : undefined;
+  const inlineControl =
+    !narrow && activity.controls.length === 1 ? activity.controls[0] : undefined;
   return (
     <>
       <Headline
@@ -57,10 +58,10 @@ function Card({ activity, wording, now }: CardProps<NavigationPayload>): ReactNo
         detail={wording.title}
         detailLines={2}
       >
-        {onlyControl && <PillButton activity={activity} control={onlyControl} />}
+        {inlineControl && <PillButton activity={activity} control={inlineControl} />}
       </Headline>
       {done !== null && <ProgressBar progress={done} ink="blue" />}
-      {!onlyControl && <ControlRow activity={activity} />}
+      {!inlineControl && <ControlRow activity={activity} />}
     </>
   );
 }

@@ -30,7 +30,7 @@ function Trailing({ wording, slot }: SlotProps<null>): ReactNode {
   );
 }
 
-function Card({ activity, wording }: CardProps<null>): ReactNode {
+function Card({ activity, wording, narrow }: CardProps<null>): ReactNode {
   const { well } = useTones();
   const picture = (
     <Tile size={CARD_PICTURE} color={well}>
@@ -40,7 +40,7 @@ function Card({ activity, wording }: CardProps<null>): ReactNode {
   return (
     <>
       <Headline picture={picture} title={wording.title}>
-        <IslandText variant="figure" ink="red" tabular>
+        <IslandText variant={narrow ? 'title' : 'figure'} ink="red" tabular>
           {wording.value}
         </IslandText>
       </Headline>

@@ -12,10 +12,14 @@ import {
   type ActivityViews,
   type CardProps,
   type SlotProps,
+  type TrailingProps,
 } from '@/island/view/parts';
 
 import type { WeatherPayload } from './index';
 import { SkyGlyph } from './SkyGlyph';
+
+/** Relative to the slot's size. */
+const ICON_SCALE = 0.75;
 
 function Sign({ report, size }: WeatherPayload & { size: number }): ReactNode {
   if (!report) return <Glyph name="location" size={size} ink="muted" />;
@@ -23,31 +27,36 @@ function Sign({ report, size }: WeatherPayload & { size: number }): ReactNode {
 }
 
 function SmallSign({ activity, slot }: SlotProps<WeatherPayload>): ReactNode {
-  return <Sign report={activity.payload.report} size={slot.size * 0.75} />;
+  return <Sign report={activity.payload.report} size={slot.size * ICON_SCALE} />;
 }
 
-/** In a narrow island the temperature needs the trailing slot to itself. */
-function isRoomy({ width, size }: SlotProps<WeatherPayload>['slot']): boolean {
+/** If not, the temperature moves to the trailing slot. */
+function canFitTemperature({ width, size }: SlotProps<WeatherPayload>['slot']): boolean {
   return width >= size * 2.4;
 }
 
 function Leading(props: SlotProps<WeatherPayload>): ReactNode {
+  const { slot, wording } = props;
   return (
     <>
       <SmallSign {...props} />
-      <SlotText slot={props.slot} beside>
-        {isRoomy(props.slot) ? props.wording.value : undefined}
-      </SlotText>
+      {canFitTemperature(slot) && (
+        <SlotText slot={slot} iconWidth={slot.size * ICON_SCALE}>
+          {wording.value}
+        </SlotText>
+      )}
     </>
   );
 }
 
-function Trailing({ activity, wording, slot }: SlotProps<WeatherPayload>): ReactNode {
+function Trailing(props: TrailingProps<WeatherPayload>): ReactNode {
+  const { activity, wording, slot, leadingSlot } = props;
   const { report } = activity.payload;
-  if (!report || !isRoomy(slot))
+  if (!report || !canFitTemperature(leadingSlot)) {
     return <SlotText slot={slot}>{wording.value ?? wording.title}</SlotText>;
+  }
   return (
-    <SlotText slot={slot} quiet>
+    <SlotText slot={slot} quiet neverTruncate={report.stale}>
       {report.stale ? wording.status : wording.title}
     </SlotText>
   );

@@ -4,11 +4,16 @@ import type { Rect } from '@/phone';
 
 import type { Activity, Wording } from '../activity';
 
-export interface CardProps<Payload> {
+interface ActivityProps<Payload> {
   activity: Activity<Payload>;
   wording: Wording;
   /** Moves on at each of the activity's ticks. */
   now: number;
+}
+
+export interface CardProps<Payload> extends ActivityProps<Payload> {
+  /** The card has no room for a large value or a button beside its title. */
+  narrow: boolean;
 }
 
 export interface Slot {
@@ -18,10 +23,15 @@ export interface Slot {
   size: number;
 }
 
-export interface SlotProps<Payload> extends CardProps<Payload> {
+export interface SlotProps<Payload> extends ActivityProps<Payload> {
   slot: Slot;
   /** The activity's own preview line is showing under the slot. */
   announced?: boolean;
+}
+
+export interface TrailingProps<Payload> extends SlotProps<Payload> {
+  /** An off-centre camera makes the two slots differ in width. */
+  leadingSlot: Slot;
 }
 
 /** What the shell paints for an activity on the island's one canvas, in the colours of its art. */
@@ -38,7 +48,7 @@ export interface ActivityViews<Payload> {
   /** A row left of the camera. */
   Leading: ComponentType<SlotProps<Payload>>;
   /** A row right of the camera, ending at the island's end. */
-  Trailing?: ComponentType<SlotProps<Payload>>;
+  Trailing?: ComponentType<TrailingProps<Payload>>;
   /** One picture of the slot's size. */
   Bubble: ComponentType<SlotProps<Payload>>;
   /** A column under the card's top row. */

@@ -15,6 +15,7 @@ import { BODY_TOP, CardFrame, type CardSetting } from './CardFrame';
 const TRAVEL = 44;
 /** The backdrop starts to show this far above the body, which is still below the camera. */
 const BACKDROP_LEAD = 10;
+const NARROW_CARD_WIDTH = 330;
 const BROKEN = { source: 'Eyot', title: 'This couldn’t be shown' };
 
 interface CardFaceProps extends CardSetting {
@@ -42,9 +43,10 @@ export function CardFace({ activity, ...setting }: CardFaceProps): ReactNode {
   usePainting(activity, shift, { on: 'pill', progress, ...sceneryOf(activity, setting.layout) });
   const { Card } = viewsOf(activity);
   const wording = activity.wording(now);
+  const narrow = setting.layout.body.width < NARROW_CARD_WIDTH;
   return (
     <CardFrame {...setting} wording={wording} shift={shift}>
-      <Card activity={activity} wording={wording} now={now} />
+      <Card activity={activity} wording={wording} now={now} narrow={narrow} />
     </CardFrame>
   );
 }

@@ -9,6 +9,7 @@ import { useFade } from '../Crossfade';
 import { Glyph } from '../parts/Glyph';
 import { IslandText } from '../parts/IslandText';
 import type { Standing } from '../spoken';
+import { useTones } from '../useIsland';
 import { pinned, useShell, useTestId } from '../useShell';
 import { TopRow } from './TopRow';
 
@@ -30,8 +31,15 @@ interface CardFrameProps extends CardSetting {
 
 function Failure({ message }: { message: string }): ReactNode {
   const testID = useTestId('island-failure');
+  // An opaque background keeps the text's contrast over a backdrop made from album art.
+  const { ground } = useTones();
   return (
-    <View testID={testID} role="alert" aria-live="polite" style={styles.failure}>
+    <View
+      testID={testID}
+      role="alert"
+      aria-live="polite"
+      style={[styles.failure, { backgroundColor: ground }]}
+    >
       <Glyph name="alert-circle" size={16} ink="red" />
       <IslandText variant="caption" font="medium" ink="red" numberOfLines={2}>
         {message}
@@ -88,5 +96,15 @@ export function CardFrame(props: CardFrameProps): ReactNode {
 const styles = StyleSheet.create({
   card: { transformOrigin: '50% 0%' },
   body: { padding: CARD_PADDING, paddingTop: BODY_TOP, gap: 12 },
-  failure: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  failure: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: 6,
+    paddingLeft: 4,
+    paddingRight: 10,
+    paddingVertical: 3,
+    marginVertical: -3,
+    borderRadius: 11,
+  },
 });

@@ -69,7 +69,7 @@ export function CompactFace({
         style={[styles.slot, styles.trailing, pinned(trailing, outline, 'right')]}
       >
         {Trailing && trailing.width >= LEAST_SLOT && (
-          <Trailing {...shared} slot={slotOf(trailing.width)} />
+          <Trailing {...shared} slot={slotOf(trailing.width)} leadingSlot={slotOf(leading.width)} />
         )}
       </View>
     </Animated.View>

@@ -49,10 +49,14 @@ export function TopRow({ wording, layout, standing }: TopRowProps): ReactNode {
         </IslandText>
       </View>
       <View style={[styles.slot, styles.end, { left: status.x - outline.x, width: status.width }]}>
-        <IslandText variant="caption" font="medium" ink="muted">
-          {wording.status}
-        </IslandText>
-        {standing.pageCount > 1 && <PageDots {...standing} />}
+        <View style={styles.statusAndDots}>
+          <View style={styles.status}>
+            <IslandText variant="caption" font="medium" ink="muted">
+              {wording.status}
+            </IslandText>
+          </View>
+          {standing.pageCount > 1 && <PageDots {...standing} />}
+        </View>
         {standing.redDot && <RedDot size={8} />}
       </View>
     </View>
@@ -70,7 +74,17 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   end: { justifyContent: 'flex-end' },
-  dots: { flexDirection: 'row', gap: 3 },
+  // Page dots that do not fit beside the status wrap to a second line, which the slot clips.
+  statusAndDots: {
+    flex: 1,
+    height: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: 8,
+  },
+  status: { height: '100%', maxWidth: '100%', justifyContent: 'center' },
+  dots: { height: '100%', flexDirection: 'row', alignItems: 'center', gap: 3 },
   dot: { width: 5, height: 5, borderRadius: 2.5 },
   wide: { width: 12 },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Activity, Control } from '../../activity';
 import { FILLS, type Hue } from '../tones';
@@ -28,12 +28,17 @@ export function PillButton({ activity, control, hue, icon, style }: PillButtonPr
       control={control}
       label={control.label}
       style={style}
-      pill={{ backgroundColor: ground, paddingHorizontal: 14, minWidth: 72 }}
+      pill={{ backgroundColor: ground, paddingHorizontal: 8, minWidth: 72 }}
     >
       {icon && <Glyph name={icon} size={18} color={ink} />}
-      <IslandText variant="strong" color={ink}>
+      <IslandText variant="strong" color={ink} centred numberOfLines={2} style={styles.label}>
         {control.label}
       </IslandText>
     </ControlTarget>
   );
 }
+
+const styles = StyleSheet.create({
+  // Two lines fit the 44 dp pill at LARGEST_TEXT_SCALE.
+  label: { lineHeight: 17.5 },
+});

@@ -5,32 +5,32 @@ import { clamp } from '@/lib/numbers';
 import type { Slot } from '../contract';
 import type { Ink } from '../tones';
 import { IslandText } from './IslandText';
+import { fitFontSize, isNumericValue } from './slotFontSize';
 
 export const SLOT_GAP = 6;
-
-const SMALLEST_TYPE = 8;
-const CHARACTER_WIDTH = 0.62;
-/** Text this short is a value, which shrinks to fit; longer text ends in an ellipsis. */
-const LONGEST_VALUE = 7;
 
 interface SlotTextProps {
   slot: Slot;
   children: string | undefined;
   ink?: Ink;
-  /** It shares the slot with a picture. */
-  beside?: boolean;
+  /** The width of an icon that shares the slot. */
+  iconWidth?: number;
   /** A remark, lighter than a value. */
   quiet?: boolean;
+  /** Shrinks instead of ending in an ellipsis, as a numeric value always does. */
+  neverTruncate?: boolean;
 }
 
-/** Text sized for the compact island. It gives way where too little of it could be read. */
-export function SlotText({ slot, children, ink, beside, quiet }: SlotTextProps): ReactNode {
+/** Text sized for the compact island. Renders nothing if the slot is too narrow to read it. */
+export function SlotText(props: SlotTextProps): ReactNode {
+  const { slot, children, ink, iconWidth, quiet, neverTruncate } = props;
   if (!children) return null;
-  const room = slot.width - (beside ? slot.size * 0.8 + SLOT_GAP : 0);
-  const usual = clamp(slot.size * 0.55, 10, 18) * (quiet ? 0.85 : 1);
-  const fitting = room / (Math.min(children.length, LONGEST_VALUE) * CHARACTER_WIDTH);
-  const fontSize = Math.floor(Math.min(usual, fitting));
-  if (fontSize < SMALLEST_TYPE) return null;
+  const fontSize = fitFontSize(children, {
+    maxWidth: slot.width - (iconWidth ? iconWidth + SLOT_GAP : 0),
+    maxFontSize: clamp(slot.size * 0.55, 10, 18) * (quiet ? 0.85 : 1),
+    allowEllipsis: !neverTruncate && !isNumericValue(children),
+  });
+  if (fontSize === null) return null;
   return (
     <IslandText
       tabular={/\d/.test(children)}

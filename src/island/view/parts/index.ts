@@ -1,4 +1,4 @@
-export type { ActivityViews, CardProps, SlotProps } from '../contract';
+export type { ActivityViews, CardProps, SlotProps, TrailingProps } from '../contract';
 export type { Hue, Ink } from '../tones';
 export { useIslandInput, useTones } from '../useIsland';
 export { Avatar } from './Avatar';
