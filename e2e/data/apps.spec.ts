@@ -53,3 +53,15 @@ test('the hide list recovers from an error, and hides the island in its apps', a
   await phone.run(({ sim }) => sim.set({ foreground: 'org.example.books' }));
   await expect(phone.island.getByTestId('island')).toBeHidden();
 });
+
+test('a package name is shown only for apps with the same label', async ({ phone }) => {
+  const installed = [
+    { packageName: 'org.example.bank', label: 'Bank' },
+    { packageName: 'org.first.notes', label: 'Notes' },
+    { packageName: 'org.second.notes', label: 'Notes' },
+  ];
+  await phone.open({ route: '/', weather: 'off', clock: 'still' });
+  await phone.run(({ sim }, apps) => sim.set({ apps }), installed);
+  await openSetting(phone, 'App rules');
+  await expect(phone.app.getByText(/^org\./)).toHaveText(['org.first.notes', 'org.second.notes']);
+});

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { listApps, searchApps } from './list';
+import { findDuplicateLabels, listApps, searchApps } from './list';
 import { canRing, withHidden, withRules } from './switches';
 
 const app = (label, packageName = `org.example.app${label.length}${label.codePointAt(0)}`) => ({
@@ -26,6 +26,11 @@ describe('the list of apps', () => {
       'org.unnamed',
       'zebra',
     ]);
+  });
+
+  it('reports a label as duplicate only if different packages share it', () => {
+    const found = [app('Clock', 'org.first'), app('clock', 'org.second'), app('Mail'), app('Mail')];
+    expect(findDuplicateLabels(listApps(found, 'app.eyot'))).toEqual(new Set(['CLOCK']));
   });
 
   const names = [

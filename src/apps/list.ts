@@ -33,6 +33,17 @@ export function listApps(found: InstalledApp[], ownPackage: string): ListedApp[]
     .sort((a, b) => Number(a.folded > b.folded) - Number(a.folded < b.folded));
 }
 
+/** The `folded` labels that more than one of `apps` has. */
+export function findDuplicateLabels(apps: ListedApp[]): Set<string> {
+  const seen = new Set<string>();
+  const duplicates = new Set<string>();
+  for (const { folded } of apps) {
+    if (seen.has(folded)) duplicates.add(folded);
+    seen.add(folded);
+  }
+  return duplicates;
+}
+
 /** The apps whose name has every word of the query. A query with a dot also finds packages. */
 export function searchApps(apps: ListedApp[], query: string): ListedApp[] {
   const typed = cleanTitle(query);

@@ -8,6 +8,8 @@ import { paletteStyles } from '@/theme/usePalette';
 
 interface AppRowProps {
   app: InstalledApp;
+  /** Distinguishes apps that have the same label. */
+  showPackageName: boolean;
   on: boolean;
   onChange(on: boolean): void;
   first: boolean;
@@ -15,14 +17,21 @@ interface AppRowProps {
 }
 
 /** One slice of the card that the list's rows make together. */
-export function AppRow({ app, on, onChange, first, last }: AppRowProps): ReactNode {
+export function AppRow({
+  app,
+  showPackageName,
+  on,
+  onChange,
+  first,
+  last,
+}: AppRowProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.slice, first && styles.first, last && styles.last]}>
       <SwitchRow
         title={app.label}
-        subtitle={app.label === app.packageName ? undefined : app.packageName}
-        lines={1}
+        subtitle={showPackageName ? app.packageName : undefined}
+        lines={2}
         leading={<AppIcon packageName={app.packageName} />}
         value={on}
         onChange={onChange}

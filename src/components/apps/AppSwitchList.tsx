@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { searchApps, type ListedApp } from '@/apps/list';
+import { findDuplicateLabels, searchApps, type ListedApp } from '@/apps/list';
 import { Button, EmptyState, ListScreen, SearchField, Text } from '@/components/ui';
 import type { InstalledApp } from '@/phone';
 import { SIZE, SPACE } from '@/theme/tokens';
@@ -33,6 +33,7 @@ export function AppSwitchList({
   const list = useRef<FlashListRef<ListedApp>>(null);
   const [query, setQuery] = useState('');
   const shown = searchApps(apps, query);
+  const duplicateLabels = findDuplicateLabels(apps);
   const onCount = shown.filter(isOn).length;
 
   function search(text: string): void {
@@ -72,6 +73,7 @@ export function AppSwitchList({
       renderItem={({ item, index }) => (
         <AppRow
           app={item}
+          showPackageName={duplicateLabels.has(item.folded)}
           on={isOn(item)}
           onChange={(on) => onSwitch(item, on)}
           first={index === 0}
