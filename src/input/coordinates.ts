@@ -5,8 +5,8 @@ import { plainTyping } from './typed';
 export type Axis = 'lat' | 'lon';
 
 const AXES = {
-  lat: { name: 'latitude', limit: 90, sides: 'N or S', example: '52.52 or 33.9 S' },
-  lon: { name: 'longitude', limit: 180, sides: 'E or W', example: '13.40 or 74 W' },
+  lat: { name: 'latitude', limit: 90, sides: 'N or S', example: '52.52 or −33.9' },
+  lon: { name: 'longitude', limit: 180, sides: 'E or W', example: '13.40 or −74.01' },
 };
 
 const NUMBER = String.raw`(\d+(?:[.,]\d+)?|[.,]\d+)(?![\d.,])`;

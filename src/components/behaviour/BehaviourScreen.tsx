@@ -7,7 +7,10 @@ import { Card, Screen, Section } from '@/components/ui';
 export function BehaviourScreen(): ReactNode {
   return (
     <Screen title="Behaviour" parent="Settings">
-      <Section title="Timing" note="The delay closes an untouched card and rests the island.">
+      <Section
+        title="Timing"
+        note="After the delay, an untouched card closes and an idle island shrinks or hides."
+      >
         <Card>
           <SecondsSetting field="autoHideSec" label="Auto-hide delay" />
           <SecondsSetting field="notifDisplaySec" label="Notification display time" />

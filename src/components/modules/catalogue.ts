@@ -65,7 +65,7 @@ export const MODULES: Record<ModuleName, ModuleEntry> = {
     icon: 'radio-button-on',
     previewHeight: 190,
     about: 'A red dot for as long as the screen is being recorded',
-    quiet: 'No screen recording seen',
+    quiet: 'No screen recording detected',
   },
   navigation: {
     title: 'Navigation',

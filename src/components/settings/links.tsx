@@ -44,7 +44,9 @@ export function WeatherLink(params: Origin): ReactNode {
       icon={params.from ? undefined : 'partly-sunny'}
       title="Weather settings"
       subtitle={
-        place ? `${source} · °${units.toUpperCase()} · every ${refreshMin} min` : 'Set location'
+        place
+          ? `${source} · °${units.toUpperCase()} · every\u00a0${refreshMin}\u00a0min`
+          : 'Set location'
       }
       subtitleTone={place ? 'muted' : 'caution'}
       onPress={() => router.navigate({ pathname: '/weather', params })}

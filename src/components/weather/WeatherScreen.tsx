@@ -22,7 +22,7 @@ export function WeatherScreen(): ReactNode {
   const attempt = useAttempt();
 
   return (
-    <Screen title="Weather" parent="Settings">
+    <Screen title="Weather settings" parent="Settings">
       <LastUpdate />
       <PlaceSection />
       <Section title="Units">
@@ -33,10 +33,7 @@ export function WeatherScreen(): ReactNode {
           onChange={(chosen) => stores.weatherSettings.setState({ units: chosen })}
         />
       </Section>
-      <Section
-        title="Refresh every"
-        note="Nothing is fetched while the screen or the island is off."
-      >
+      <Section title="Refresh every" note="Updates pause while the screen or the island is off.">
         <Segmented
           label="Refresh interval"
           options={INTERVALS}
@@ -49,7 +46,7 @@ export function WeatherScreen(): ReactNode {
           <LinkRow
             icon="ribbon"
             title="Data from MET Norway"
-            subtitle="Licensed under CC BY 4.0. Eyot rounds the temperature and words the conditions."
+            subtitle="Licensed under CC BY 4.0. Eyot rounds and converts the values."
             trailing={<Icon name="open-outline" tone="faint" size={18} />}
             onPress={() => attempt(phone.apps.openLink(LICENCE), 'Couldn’t open the licence')}
           />
