@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { AxeBuilder } from '@axe-core/playwright';
+import type { Locator } from '@playwright/test';
 
 import { message } from '../dev/replay/samples';
 import { MODULE_NAMES } from '../src/stores/modules';
@@ -23,6 +24,11 @@ async function show(phone: PhonePage, route: string) {
   await expect.poll(() => phone.app.evaluate(() => location.pathname)).toBe(route);
   await expect(phone.app.getByRole('heading').first()).toBeVisible();
   await expect(phone.app.getByRole('progressbar')).toHaveCount(0);
+}
+
+async function getCentreY(locator: Locator) {
+  const { y, height } = (await locator.boundingBox())!;
+  return y + height / 2;
 }
 
 async function expectNoSeriousFault(phone: PhonePage, where: string) {
@@ -139,3 +145,38 @@ for (const landscape of [false, true]) {
     }
   });
 }
+
+test('the title collapses fully on a screen whose content barely overflows', async ({ phone }) => {
+  await phone.open({ route: '/module/calls', clock: 'still' });
+  const title = phone.app.getByRole('heading', { name: 'Calls' });
+  const backButton = phone.app.getByRole('button', { name: 'Back to Home' });
+
+  await phone.app.getByText('No call').hover();
+  await phone.page.mouse.wheel(0, 500);
+  await expect.poll(() => getCentreY(title)).toBeCloseTo(await getCentreY(backButton), 0);
+});
+
+test.describe('on Appearance at 640 × 320', () => {
+  test.beforeEach(async ({ phone }) => {
+    await phone.open({ route: '/appearance', size: '320x640', clock: 'still', desk: 'off' });
+    await phone.run(({ sim }) => sim.set({ landscape: true, reduceMotion: true }));
+  });
+
+  test('the expanded preview is not clipped', async ({ phone }) => {
+    await phone.app.getByRole('button', { name: 'Expand the preview' }).click();
+    await expect(phone.app.getByText('Song title')).toBeVisible();
+    await expect(phone.app.getByTestId('island-preview')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a failed save does not move the footer', async ({ phone }) => {
+    const saveButton = phone.app.getByRole('button', { name: 'Save', exact: true });
+    await saveButton.hover();
+    const expectedY = await getCentreY(saveButton);
+
+    await phone.run(({ sim }) => sim.set({ storageFails: true }));
+    await phone.app.getByRole('radio', { name: 'Older' }).click();
+    await saveButton.click();
+    await expect(phone.app.getByRole('alert')).toContainText('Couldn’t save');
+    expect(await getCentreY(saveButton)).toBe(expectedY);
+  });
+});

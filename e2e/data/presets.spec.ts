@@ -88,3 +88,17 @@ test('with 30 presets listed, the real island still draws', async ({ phone }) =>
   await control(phone, 'radio', 'Look 0').click();
   await expect.poll(() => colourAt(phone, { x: 130, y: 22 })).toBe('#12275c');
 });
+
+test('Undo stays on screen beside a name of the maximum width', async ({ phone }) => {
+  const widestName = 'W'.repeat(30);
+  await create(phone, widestName);
+  await create(phone, 'Plain');
+  await control(phone, 'radio', widestName).click();
+  await expect(control(phone, 'button', 'Undo')).toBeInViewport({ ratio: 1 });
+});
+
+test('a name error is fully visible at 640 × 320', async ({ phone }) => {
+  await phone.run(({ sim }) => sim.set({ size: { width: 320, height: 640 }, landscape: true }));
+  await create(phone, '');
+  await expect(phone.screen.getByText('Give the preset a name.')).toBeInViewport({ ratio: 0.99 });
+});

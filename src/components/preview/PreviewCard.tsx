@@ -41,7 +41,10 @@ export function PreviewCard({
   );
 
   return (
-    <Wallpaper style={{ height }} onLayout={(event) => setTop(event.nativeEvent.layout.y)}>
+    <Wallpaper
+      style={{ height, flexShrink: 1 }}
+      onLayout={(event) => setTop(event.nativeEvent.layout.y)}
+    >
       {focused && <IslandPreview {...{ look, kind, state }} looping={mayLoop && inView} />}
     </Wallpaper>
   );

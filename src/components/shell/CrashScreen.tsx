@@ -2,7 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ErrorState } from '@/components/ui';
+import { ErrorState, useScreenLayout } from '@/components/ui';
 import { useRuntime } from '@/runtime/useRuntime';
 import { paletteStyles } from '@/theme/usePalette';
 
@@ -14,14 +14,16 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   useEffect(() => void crashes.record(error), [crashes, error]);
   return (
     <Themed>
-      <Apology retry={retry} />
+      <CrashMessage retry={retry} />
     </Themed>
   );
 }
 
-function Apology({ retry }: Pick<ErrorBoundaryProps, 'retry'>): ReactNode {
+function CrashMessage({ retry }: Pick<ErrorBoundaryProps, 'retry'>): ReactNode {
+  const styles = useStyles();
+  const { gutter } = useScreenLayout();
   return (
-    <View style={useStyles().page}>
+    <View style={[styles.page, { paddingHorizontal: gutter }]}>
       <ErrorState
         title="Something went wrong"
         message="Your saved settings are safe. A crash report is in Troubleshooting, on this phone only."

@@ -24,11 +24,13 @@ export function Banner({ tone, title, message, actions = [] }: BannerProps): Rea
   return (
     <View role="alert" aria-live="polite" style={[styles.banner, colors]}>
       <Icon name={ICONS[tone]} tone={tone} />
-      <View style={styles.words}>
-        <Text variant="strong" tone={tone}>
-          {title}
-        </Text>
-        {!!message && <Text>{message}</Text>}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <Text variant="strong" tone={tone}>
+            {title}
+          </Text>
+          {!!message && <Text>{message}</Text>}
+        </View>
         {actions.length > 0 && (
           <View style={styles.actions}>
             {actions.map((action) => (
@@ -55,6 +57,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
     borderWidth: 1,
   },
-  words: { flex: 1, gap: SPACE.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.sm },
+  // The actions wrap below the text unless both fit in one row, as in landscape.
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.md },
+  text: { flexBasis: 240, flexGrow: 1, flexShrink: 1, gap: SPACE.xs },
+  actions: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
 });

@@ -9,6 +9,9 @@ import { paletteStyles } from '@/theme/usePalette';
 import { Button, type Action } from './Button';
 import { Text } from './Text';
 import { useReduceMotion } from './useMotion';
+import { useScreenLayout } from './useScreenLayout';
+
+const MAX_PORTRAIT_WIDTH = 420;
 
 interface DialogProps {
   title: string;
@@ -24,6 +27,12 @@ interface DialogProps {
 export function Dialog({ title, message, actions, onClose, children }: DialogProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const { short, columnWidth } = useScreenLayout();
+  const bounds = {
+    maxWidth: short ? columnWidth : MAX_PORTRAIT_WIDTH,
+    marginTop: top + SPACE.sm,
+    marginBottom: bottom + SPACE.sm,
+  };
   return (
     <Modal
       aria-label={title}
@@ -35,17 +44,19 @@ export function Dialog({ title, message, actions, onClose, children }: DialogPro
     >
       <GestureHandlerRootView>
         <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.scrim]}>
-          <View
-            style={[styles.panel, { marginTop: top + SPACE.sm, marginBottom: bottom + SPACE.sm }]}
-          >
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <View style={[styles.panel, bounds]}>
+            <ScrollView
+              persistentScrollbar
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, short && styles.compactContent]}
+            >
               <Text role="heading" variant="title">
                 {title}
               </Text>
               {!!message && <Text tone="muted">{message}</Text>}
               {children}
             </ScrollView>
-            <View style={styles.actions}>
+            <View style={[styles.actions, short && styles.compactActions]}>
               {actions.map((action, index) => (
                 <Button
                   key={action.label}
@@ -71,7 +82,6 @@ const useStyles = paletteStyles((palette) => ({
   },
   panel: {
     width: '100%',
-    maxWidth: 420,
     flexShrink: 1,
     borderRadius: RADIUS.lg,
     borderWidth: 1,
@@ -88,4 +98,6 @@ const useStyles = paletteStyles((palette) => ({
     paddingBottom: SPACE.lg,
     paddingHorizontal: SPACE.xl,
   },
+  compactContent: { paddingTop: SPACE.lg, gap: SPACE.sm },
+  compactActions: { paddingTop: SPACE.xs, paddingBottom: SPACE.md },
 }));

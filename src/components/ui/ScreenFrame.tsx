@@ -1,4 +1,4 @@
-import { createContext, type ReactNode } from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import Animated, {
   interpolate,
@@ -55,6 +55,7 @@ export function ScreenFrame({
   const homeBar = bar.parent && !footer ? insets.bottom : 0;
   const footerGap = short ? SPACE.sm : SPACE.md;
 
+  const [viewportHeight, setViewportHeight] = useState(0);
   const scrolled = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler((event) => scrolled.set(event.contentOffset.y));
   const rising = useAnimatedStyle(() => ({
@@ -73,12 +74,21 @@ export function ScreenFrame({
       <View style={[styles.fill, split && styles.split, { marginTop: -travel }]}>
         {pinned && (
           <Animated.View
-            style={[styles.pinned, sides, split && styles.pinnedBeside, { top: travel }, rising]}
+            style={[
+              styles.pinned,
+              sides,
+              split && [styles.pinnedBeside, { marginBottom: homeBar }],
+              { top: travel },
+              rising,
+            ]}
           >
             {pinned}
           </Animated.View>
         )}
-        <View style={styles.fill}>
+        <View
+          style={styles.fill}
+          onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        >
           <ScrolledContext value={scrolled}>
             {renderScroller({
               onScroll,
@@ -86,6 +96,8 @@ export function ScreenFrame({
               keyboardShouldPersistTaps: 'handled',
               showsVerticalScrollIndicator: false,
               contentContainerStyle: {
+                // A scroll range shorter than `travel` would leave the title half collapsed.
+                minHeight: travel > 0 ? viewportHeight + travel : 0,
                 paddingTop: travel + (pinned && !split ? 0 : SPACE.sm),
                 paddingLeft: split ? SPACE.sm : side,
                 paddingRight: side,
@@ -103,7 +115,7 @@ export function ScreenFrame({
           style={[
             styles.footer,
             {
-              paddingHorizontal: gutter,
+              paddingHorizontal: side,
               paddingTop: footerGap,
               paddingBottom: insets.bottom + footerGap,
             },

@@ -4,8 +4,10 @@ import { View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
+import { useRuntime } from '@/runtime/useRuntime';
+import { paletteOf } from '@/theme/palette';
 import { DURATION, RADIUS, SIZE, SPACE } from '@/theme/tokens';
-import { paletteStyles } from '@/theme/usePalette';
+import { PaletteContext, paletteStyles, usePalette } from '@/theme/usePalette';
 
 import { Button } from './Button';
 import { Text } from './Text';
@@ -27,9 +29,14 @@ export function Snackbar({ bottom }: { bottom: number }): ReactNode {
   const focused = useIsFocused();
   const snack = useStore(currentSnack);
   const { gutter } = useScreenLayout();
+  const { accent } = useStore(useRuntime().stores.theme);
+  // In the screen's own palette, the message would look like one of the cards behind it.
+  const inversePalette = paletteOf(usePalette().dark ? 'light' : 'night', accent);
   return (
     <View aria-live="polite" style={[styles.place, { left: gutter, right: gutter, bottom }]}>
-      {focused && snack && <Message key={snack.message} {...snack} />}
+      <PaletteContext value={inversePalette}>
+        {focused && snack && <Message key={snack.message} {...snack} />}
+      </PaletteContext>
     </View>
   );
 }
@@ -65,10 +72,8 @@ const useStyles = paletteStyles((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADIUS.md,
-    borderWidth: 1,
-    borderColor: palette.track,
-    backgroundColor: palette.dark ? palette.well : palette.raised,
+    backgroundColor: palette.well,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },
-  message: { flex: 1, padding: SPACE.md },
+  message: { flex: 1, minWidth: 0, padding: SPACE.md },
 }));

@@ -8,6 +8,7 @@ import { usePalette } from '@/theme/usePalette';
 import { Button, type Action } from './Button';
 import { Medallion, type IconName } from './Icon';
 import { Text } from './Text';
+import { useScreenLayout } from './useScreenLayout';
 
 interface StateProps {
   title: string;
@@ -23,8 +24,9 @@ export function EmptyState({
   message,
   action,
 }: StateProps & { icon: IconName; tone?: Tone }): ReactNode {
+  const { short } = useScreenLayout();
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, short && styles.compact]}>
       <Medallion name={icon} tone={tone} />
       <Text variant="headline" centred>
         {title}
@@ -61,5 +63,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.xxl,
   },
+  compact: { paddingVertical: SPACE.xs },
   action: { marginTop: SPACE.xs },
 });
