@@ -2,6 +2,7 @@ import type { FrameLocator, Locator, Page } from '@playwright/test';
 
 import type { Desk } from '../../dev/desk/desk';
 import type { PageOptions } from '../../dev/desk/options';
+import type { Step } from '../../dev/replay/steps';
 import type { IslandState } from '../../src/island/scene';
 import type { Rect } from '../../src/phone';
 
@@ -71,6 +72,10 @@ export class PhonePage {
   ): Promise<Result> {
     const desk = await this.page.evaluateHandle(() => window.desk);
     return desk.evaluate(action as (desk: Desk, argument: unknown) => Result, argument);
+  }
+
+  playSteps(...steps: Step[]): Promise<void> {
+    return this.run((desk, pageSteps) => desk.play(pageSteps), steps);
   }
 
   scene(): Promise<SceneSummary> {
