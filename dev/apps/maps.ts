@@ -2,7 +2,8 @@ import { createStore } from 'zustand/vanilla';
 
 import { movableDeadline } from '@/lib/deadline';
 import type { Readable } from '@/lib/readable';
-import { formatTimeOfDay, SECOND } from '@/lib/time';
+import { formatTimeOfDay } from '@/lib/localTime';
+import { SECOND } from '@/lib/time';
 import type { PictureId } from '@/phone';
 
 import type { Platform } from './platform';
@@ -54,7 +55,7 @@ export function startMaps({ sim, shape, post }: Platform): Maps {
     const { arrow, instruction } = turn;
     const distance = `${turn.atMetres - travelledMetres} m`;
     const arrivesAt = now + ((TRIP_METRES - travelledMetres) / STRIDE.metres) * STRIDE.ms;
-    const arrival = `Arrive ${formatTimeOfDay(arrivesAt, sim.state.getState().uses24Hour)}`;
+    const arrival = `Arrive ${formatTimeOfDay(arrivesAt, sim.state.getState())}`;
     guidance.setState({ travelledMetres, arrow, distance, instruction, arrival }, true);
     moveAt(now + STRIDE.ms);
     post(

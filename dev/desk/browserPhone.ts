@@ -39,13 +39,14 @@ function download(name: string, json: string): void {
 /** A simulated phone whose grants and data outlive a reload. */
 export function createBrowserPhone(options: PageOptions): SimulatedPhone {
   const [width, height] = options.size?.split('x').map(Number) ?? [];
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   const sim = createSimulatedPhone({
     clock: options.clock ? createVirtualClock() : createRealClock(),
     disk,
     picture: drawPicture,
     pickFile,
     onShare: download,
-    state: { apps: installedApps(), contacts: CONTACTS },
+    state: { apps: installedApps(), contacts: CONTACTS, timeZone },
   });
   if (width && height) sim.set({ size: { width, height } });
   sim.grant(JSON.parse(localStorage.getItem(GRANTS_KEY) ?? '{}'));

@@ -11,6 +11,7 @@ export function simulateFacts({ source }: Core): Pick<Phone, Facts> {
     screen: source(screenOf, (a, b) => JSON.stringify(a) === JSON.stringify(b)),
     system: source((state) => ({
       locale: state.locale,
+      timeZone: state.timeZone,
       uses24Hour: state.uses24Hour,
       batterySaver: state.batterySaver,
       reduceMotion: state.reduceMotion,

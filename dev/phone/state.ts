@@ -67,6 +67,7 @@ export const FRESH_PHONE: PhoneState = {
   doNotDisturb: false,
   foreground: null,
   locale: 'en-GB',
+  timeZone: 'UTC',
   uses24Hour: true,
   batterySaver: false,
   reduceMotion: false,

@@ -1,4 +1,5 @@
 import type { Activity } from '@/island/activity';
+import type { TimeSettings } from '@/lib/localTime';
 import type { Readable } from '@/lib/readable';
 import type { PermissionName, Phone, Unsubscribe } from '@/phone';
 import type { Facts } from '@/runtime/facts';
@@ -32,5 +33,5 @@ export interface ActivityModule<Payload = unknown> {
   /** Each call of `publish` replaces all that the module offered before. */
   start(context: ModuleContext, publish: (activities: Activity<Payload>[]) => void): void;
   /** A neutral activity for previews. Its controls send nothing. */
-  preview(now: number, uses24Hour?: boolean): Activity<Payload>;
+  preview(now: number, timeSettings: TimeSettings): Activity<Payload>;
 }

@@ -16,7 +16,11 @@ const preset = (name, id = name) => ({ ...NIGHT, id, name, settingsSnapshot: DEF
 
 async function openPhone(disk = new Map()) {
   const sim = createSimulatedPhone({ disk });
-  const context = { phone: sim.phone, stores: await openStores(sim.phone) };
+  const context = {
+    phone: sim.phone,
+    facts: { system: sim.state },
+    stores: await openStores(sim.phone),
+  };
   return {
     ...sim,
     ...context,

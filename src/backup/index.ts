@@ -1,6 +1,6 @@
-import dayjs from 'dayjs';
-
+import { toLocalTime } from '@/lib/localTime';
 import type { Phone } from '@/phone';
+import type { Facts } from '@/runtime/facts';
 import { dataOf, type Stores } from '@/stores';
 
 import { backupOf, BackupRefusal, MOST_BYTES, type Backup } from './format';
@@ -9,6 +9,7 @@ import { readBackup } from './read';
 
 interface BackupContext {
   phone: Pick<Phone, 'clock' | 'files' | 'newUuid'>;
+  facts: Pick<Facts, 'system'>;
   stores: Stores;
 }
 
@@ -18,13 +19,14 @@ export interface OfferedBackup {
   arrivals: Arrival[];
 }
 
-export async function exportBackup({ phone, stores }: BackupContext): Promise<void> {
+export async function exportBackup({ phone, facts, stores }: BackupContext): Promise<void> {
   const now = phone.clock.now();
   const json = `${JSON.stringify(backupOf(dataOf(stores), now), null, 2)}\n`;
   if (new TextEncoder().encode(json).length > MOST_BYTES) {
     throw new BackupRefusal('Your data is larger than the 1 MB that a backup can hold.');
   }
-  await phone.files.share(`eyot-backup-${dayjs(now).format('YYYY-MM-DD')}.json`, json);
+  const date = toLocalTime(now, facts.system.getState().timeZone).format('YYYY-MM-DD');
+  await phone.files.share(`eyot-backup-${date}.json`, json);
 }
 
 /** Asks the owner for a file and checks it, changing nothing. Null if they cancel. */

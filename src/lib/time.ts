@@ -7,11 +7,6 @@ export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 
-/** A time of day, as the phone writes it. */
-export function formatTimeOfDay(at: number, uses24Hour: boolean): string {
-  return dayjs(at).format(uses24Hour ? 'HH:mm' : 'h:mm A');
-}
-
 /** Whole seconds gone by: 0:07, 12:07, 1:02:07. */
 export function formatElapsed(ms: number): string {
   const span = dayjs.duration(Math.max(ms, 0));

@@ -21,6 +21,8 @@ export interface ScreenFacts {
 export interface SystemFacts {
   /** A BCP 47 tag, such as `en-GB`. */
   locale: string;
+  /** An IANA time zone id, such as `Europe/Oslo`. */
+  timeZone: string;
   uses24Hour: boolean;
   batterySaver: boolean;
   reduceMotion: boolean;

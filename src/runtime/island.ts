@@ -73,7 +73,7 @@ export function startIsland(context: ModuleContext): Island {
     showSample: (kind) =>
       queue.change(({ lineup, now }) => {
         const sample: Activity = {
-          ...ACTIVITY_MODULES[kind].preview(now, system.getState().uses24Hour),
+          ...ACTIVITY_MODULES[kind].preview(now, system.getState()),
           id: 'sample',
           edition: now,
           priority: SAMPLE_PRIORITY,

@@ -2,7 +2,8 @@ import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { formatCountdown, formatElapsed, formatTimeOfDay, MINUTE } from '@/lib/time';
+import { formatTimeOfDay } from '@/lib/localTime';
+import { formatCountdown, formatElapsed, MINUTE } from '@/lib/time';
 
 import { elapsedOf } from '../../apps/stopwatch';
 import { timeLeftOf } from '../../apps/timers';
@@ -44,7 +45,7 @@ function StartOrPause({ running, onPress }: { running: boolean; onPress(): void 
 
 export function ClockApp(): ReactNode {
   const { timers, stopwatch, alarm } = useDesk().apps;
-  const { nextAlarmAt, uses24Hour } = usePhoneState();
+  const { nextAlarmAt, timeZone, uses24Hour } = usePhoneState();
   const now = useNow(TICK_MS);
   const ringing = useStore(alarm.ringing);
   const counted = useStore(stopwatch.state);
@@ -55,7 +56,7 @@ export function ClockApp(): ReactNode {
     <div className="sheet">
       <h1>Clock</h1>
       <Readout
-        figure={formatTimeOfDay(alarmAt, uses24Hour)}
+        figure={formatTimeOfDay(alarmAt, { timeZone, uses24Hour })}
         caption={`Alarm · ${ringing ? 'ringing' : dayjs(alarmAt).format('dddd')}`}
       >
         {ringing && <RoundButton label="Snooze" glyph="moon" onPress={alarm.snooze} />}

@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 
-import { formatTimeOfDay, MINUTE } from '@/lib/time';
+import { formatTimeOfDay } from '@/lib/localTime';
+import { MINUTE } from '@/lib/time';
 import { appIconId } from '@/phone';
 
 import { findApp, PACKAGES } from '../../apps/catalogue';
@@ -20,7 +21,7 @@ function TimeAndDate(): ReactNode {
   const now = useNow(MINUTE);
   return (
     <div className="time-and-date">
-      <time>{formatTimeOfDay(now, usePhoneState().uses24Hour).split(' ')[0]}</time>
+      <time>{formatTimeOfDay(now, usePhoneState()).split(' ')[0]}</time>
       {dayjs(now).format('dddd D MMMM')}
     </div>
   );

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
-import { formatTimeOfDay, MINUTE } from '@/lib/time';
+import { formatTimeOfDay } from '@/lib/localTime';
+import { MINUTE } from '@/lib/time';
 import { useRuntime } from '@/runtime/useRuntime';
 
 import { PACKAGES } from '../../apps/catalogue';
@@ -36,7 +37,7 @@ export function SystemBars(): ReactNode {
           aria-expanded={shadeOpen}
           onClick={() => system.state.setState({ shadeOpen: !shadeOpen })}
         >
-          <time className="grow">{formatTimeOfDay(now, state.uses24Hour).split(' ')[0]}</time>
+          <time className="grow">{formatTimeOfDay(now, state).split(' ')[0]}</time>
           {state.doNotDisturb && <Glyph name="remove-circle" />}
           <Glyph name={state.online ? 'wifi' : 'airplane'} />
           <span className="battery" data-charging={charging} data-saver={state.batterySaver}>

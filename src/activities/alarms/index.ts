@@ -1,4 +1,5 @@
 import type { Activity, Control } from '@/island/activity';
+import type { TimeSettings } from '@/lib/localTime';
 import { watch } from '@/lib/readable';
 import { MINUTE } from '@/lib/time';
 import type { Phone } from '@/phone';
@@ -7,7 +8,7 @@ import { inertControls, openControl, ownControls } from '../controls';
 import { trackPosted } from '../feed';
 import type { ActivityModule } from '../module';
 import { rings, timeLeft, trackTimepiece, type ClockReading, type Timepiece } from './timepiece';
-import { nextTickOf, wordsOf } from './wording';
+import { getWording, nextTickOf } from './wording';
 
 const TIMER_STAYS_MS = MINUTE;
 const RINGING_LABELS = { snooze: 'Snooze', dismiss: 'Dismiss' };
@@ -17,9 +18,9 @@ export interface AlarmPayload {
   paused: boolean;
 }
 
-function shown(
+function createActivityContent(
   { app, reading, fullMs }: Pick<Timepiece, 'app' | 'reading' | 'fullMs'>,
-  uses24Hour: boolean,
+  timeSettings: TimeSettings,
 ): Omit<Activity<AlarmPayload>, 'id' | 'controls'> {
   const ringing = rings(reading);
   const paused =
@@ -32,7 +33,7 @@ function shown(
     demandsAttention: ringing,
     still: paused,
     payload: { type: reading.kind, paused },
-    wording: (now) => ({ source: app, ...wordsOf(reading, now, uses24Hour) }),
+    wording: (now) => ({ source: app, ...getWording(reading, now, timeSettings) }),
     nextTickAt: (now) => nextTickOf(reading, now),
     progress(now) {
       const left = reading.kind === 'timer' && !ringing ? timeLeft(reading, now) : null;
@@ -52,16 +53,16 @@ function controlsOf(phone: Phone, { raw, reading }: Timepiece): Control[] {
   return [...ownControls(phone, raw.key, reading.others), openControl(phone, raw), ...known];
 }
 
-function activityOf(
+function createActivity(
   phone: Phone,
   timepiece: Timepiece,
-  uses24Hour: boolean,
+  timeSettings: TimeSettings,
 ): Activity<AlarmPayload> {
   const { raw, reading, ringingSince } = timepiece;
-  const counts = reading.kind === 'timer' && reading.state !== 'paused';
-  const endsAt = counts ? (reading.endsAt ?? ringingSince) : null;
+  const isCountingDown = reading.kind === 'timer' && reading.state !== 'paused';
+  const endsAt = isCountingDown ? (reading.endsAt ?? ringingSince) : null;
   return {
-    ...shown(timepiece, uses24Hour),
+    ...createActivityContent(timepiece, timeSettings),
     id: `alarm:${raw.key}`,
     ruledBy: raw.packageName,
     expiresAt: endsAt === null ? undefined : endsAt + TIMER_STAYS_MS,
@@ -77,13 +78,13 @@ export const alarms: ActivityModule<AlarmPayload> = {
     const live = trackPosted(feed, trackTimepiece);
     own(
       watch([live, facts.system], () => {
-        const { uses24Hour } = facts.system.getState();
-        publish(live.getState().map((each) => activityOf(phone, each, uses24Hour)));
+        const timeSettings = facts.system.getState();
+        publish(live.getState().map((timepiece) => createActivity(phone, timepiece, timeSettings)));
       }),
     );
   },
 
-  preview(now, uses24Hour = true) {
+  preview(now, timeSettings) {
     const timer: ClockReading = {
       kind: 'timer',
       state: 'running',
@@ -96,7 +97,7 @@ export const alarms: ActivityModule<AlarmPayload> = {
       others: [],
     };
     return {
-      ...shown({ app: 'Clock', reading: timer, fullMs: 10 * MINUTE }, uses24Hour),
+      ...createActivityContent({ app: 'Clock', reading: timer, fullMs: 10 * MINUTE }, timeSettings),
       id: 'alarm:preview',
       controls: inertControls({ 'action:0': 'Pause', open: 'Open' }),
     };

@@ -1,14 +1,15 @@
 import type { Wording } from '@/island/activity';
-import { formatCountdown, formatElapsed, formatTimeOfDay, nextBeat } from '@/lib/time';
+import { formatTimeOfDay, type TimeSettings } from '@/lib/localTime';
+import { formatCountdown, formatElapsed, nextBeat } from '@/lib/time';
 
 import { timeLeft, type ClockReading } from './timepiece';
 
 const TIMER_STATUS = { running: undefined, paused: 'Paused', ringing: 'Time’s up' };
 
-export function wordsOf(
+export function getWording(
   reading: ClockReading,
   now: number,
-  uses24Hour: boolean,
+  timeSettings: TimeSettings,
 ): Omit<Wording, 'source'> {
   if (reading.kind === 'alarm') {
     return { status: 'Ringing', title: reading.label || 'Alarm', detail: reading.detail };
@@ -17,7 +18,7 @@ export function wordsOf(
     const left = timeLeft(reading, now);
     const value = left === null ? undefined : formatCountdown(left);
     const endsAt = reading.state === 'running' ? reading.endsAt : null;
-    const detail = endsAt === null ? undefined : `Ends at ${formatTimeOfDay(endsAt, uses24Hour)}`;
+    const detail = endsAt === null ? undefined : `Ends at ${formatTimeOfDay(endsAt, timeSettings)}`;
     return { status: TIMER_STATUS[reading.state], title: reading.label || 'Timer', detail, value };
   }
   const { running, startedAt, elapsedMs } = reading;

@@ -1,8 +1,7 @@
-import dayjs from 'dayjs';
-
 import type { Activity } from '@/island/activity';
+import { formatTimeOfDay, toLocalTime, type TimeSettings } from '@/lib/localTime';
 import { watch } from '@/lib/readable';
-import { formatTimeOfDay, HOUR } from '@/lib/time';
+import { HOUR } from '@/lib/time';
 
 import { firstCharge, type Charge } from '../battery/charge';
 import { chargeSummary } from '../battery/wording';
@@ -24,16 +23,20 @@ interface Glance {
   charge: Charge;
   report: WeatherReport | null;
   nextAlarmAt: number | null;
-  uses24Hour: boolean;
+  timeSettings: TimeSettings;
   devices: DeviceFace[];
 }
 
-function dayOf(at: number, now: number): string {
-  const days = dayjs(at).startOf('day').diff(dayjs(now).startOf('day'), 'day');
-  return ['Today', 'Tomorrow'][days] ?? dayjs(at).format(days < 7 ? 'dddd' : 'D MMM');
+function formatRelativeDay(timestamp: number, now: number, timeZone: string): string {
+  const date = toLocalTime(timestamp, timeZone);
+  const dayCount = date.diff(toLocalTime(now, timeZone).startOf('day'), 'day');
+  return ['Today', 'Tomorrow'][dayCount] ?? date.format(dayCount < 7 ? 'dddd' : 'D MMM');
 }
 
-function tilesOf({ charge, report, nextAlarmAt, uses24Hour }: Glance, now: number): GlanceTile[] {
+function getTiles(
+  { charge, report, nextAlarmAt, timeSettings }: Glance,
+  now: number,
+): GlanceTile[] {
   const tiles: GlanceTile[] = [
     { about: 'battery', charge, value: `${charge.percent}%`, caption: chargeSummary(charge) },
   ];
@@ -42,26 +45,27 @@ function tilesOf({ charge, report, nextAlarmAt, uses24Hour }: Glance, now: numbe
     tiles.push({ about: 'weather', sky: report.sky, value: report.temperature, caption });
   }
   if (nextAlarmAt !== null && nextAlarmAt > now) {
-    const value = formatTimeOfDay(nextAlarmAt, uses24Hour);
-    tiles.push({ about: 'alarm', value, caption: dayOf(nextAlarmAt, now) });
+    const value = formatTimeOfDay(nextAlarmAt, timeSettings);
+    const caption = formatRelativeDay(nextAlarmAt, now, timeSettings.timeZone);
+    tiles.push({ about: 'alarm', value, caption });
   }
   return tiles;
 }
 
-function shown(glance: Glance): Activity<GlancePayload> {
+function createActivity(glance: Glance): Activity<GlancePayload> {
   return {
     id: 'glance',
     kind: 'glance',
     priority: 0,
     onRequest: true,
     controls: [],
-    payload: { tilesAt: (now) => tilesOf(glance, now), devices: glance.devices },
+    payload: { tilesAt: (now) => getTiles(glance, now), devices: glance.devices },
     wording: (now) => ({
-      source: dayjs(now).format('ddd D MMM'),
+      source: toLocalTime(now, glance.timeSettings.timeZone).format('ddd D MMM'),
       status: 'At a glance',
       title: '',
       more: [
-        ...tilesOf(glance, now).map(({ value, caption }) => `${value} ${caption}`),
+        ...getTiles(glance, now).map(({ value, caption }) => `${value} ${caption}`),
         ...glance.devices.map(({ name, levelText }) => `${name} ${levelText}`),
       ],
     }),
@@ -76,14 +80,14 @@ export const glance: ActivityModule<GlancePayload> = {
     own(
       watch([charge, weather.status, facts.system, facts.bluetooth, stores.modules], () => {
         const on = stores.modules.getState();
-        const { nextAlarmAt, uses24Hour } = facts.system.getState();
+        const system = facts.system.getState();
         const devices = on.bluetooth ? facts.bluetooth.getState() : null;
         publish([
-          shown({
+          createActivity({
             charge: charge.getState(),
             report: on.weather ? weather.status.getState().report : null,
-            nextAlarmAt: on.alarms ? nextAlarmAt : null,
-            uses24Hour,
+            nextAlarmAt: on.alarms ? system.nextAlarmAt : null,
+            timeSettings: system,
             devices: devices?.map(deviceFace) ?? [],
           }),
         ]);
@@ -91,12 +95,12 @@ export const glance: ActivityModule<GlancePayload> = {
     );
   },
 
-  preview: (now, uses24Hour = true) =>
-    shown({
+  preview: (now, timeSettings) =>
+    createActivity({
       charge: firstCharge({ percent: 64, charging: false, plug: 'none' }, now),
       report: null,
       nextAlarmAt: now + 8 * HOUR,
-      uses24Hour,
+      timeSettings,
       devices: [],
     }),
 };

@@ -3,7 +3,7 @@ import { watch } from '@/lib/readable';
 
 import { launchControl } from '../controls';
 import type { ActivityModule } from '../module';
-import { reportOf, type WeatherReport } from './report';
+import { createReport, type WeatherReport } from './report';
 
 export interface WeatherPayload {
   /** Null while there is no place to report on. */
@@ -65,11 +65,11 @@ export const weather: ActivityModule<WeatherPayload> = {
     );
   },
 
-  preview: (now, uses24Hour = true) =>
+  preview: (now, timeSettings) =>
     reported(
-      reportOf(
+      createReport(
         { temperatureC: 18, symbolCode: 'partlycloudy_day', fetchedAt: now },
-        { units: 'c', uses24Hour, stale: false },
+        { units: 'c', timeSettings, stale: false },
       ),
     ),
 };

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { reportOf, unitsOfLocale } from './report';
+import { createReport, unitsOfLocale } from './report';
 
 it.each([
   [18.2, 'c', '18°'],
@@ -9,7 +9,13 @@ it.each([
   [-7.6, 'c', '−8°'],
 ])('writes %d °C in °%s as %s', (temperatureC, units, temperature) => {
   const reading = { temperatureC, symbolCode: 'fog', fetchedAt: 0 };
-  expect(reportOf(reading, { units, uses24Hour: true, stale: false })).toMatchObject({
+  expect(
+    createReport(reading, {
+      units,
+      timeSettings: { timeZone: 'UTC', uses24Hour: true },
+      stale: false,
+    }),
+  ).toMatchObject({
     temperature,
   });
 });

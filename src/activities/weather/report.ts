@@ -1,4 +1,4 @@
-import { formatTimeOfDay } from '@/lib/time';
+import { formatTimeOfDay, type TimeSettings } from '@/lib/localTime';
 import type { CachedReading } from '@/stores/weather';
 
 import { conditionsFor, type Conditions } from './symbols';
@@ -25,16 +25,16 @@ export interface WeatherReport extends Conditions {
   stale: boolean;
 }
 
-export function reportOf(
+export function createReport(
   { temperatureC, symbolCode, fetchedAt }: Omit<CachedReading, 'lat' | 'lon' | 'expiresAt'>,
-  { units, uses24Hour, stale }: { units: Units; uses24Hour: boolean; stale: boolean },
+  { units, timeSettings, stale }: { units: Units; timeSettings: TimeSettings; stale: boolean },
 ): WeatherReport {
   const degrees = units === 'f' ? (temperatureC * 9) / 5 + 32 : temperatureC;
   return {
     ...conditionsFor(symbolCode),
     temperature: `${Math.round(degrees)}°`.replace('-', '−'),
     fetchedAt,
-    time: formatTimeOfDay(fetchedAt, uses24Hour),
+    time: formatTimeOfDay(fetchedAt, timeSettings),
     stale,
   };
 }

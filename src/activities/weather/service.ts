@@ -11,7 +11,7 @@ import type { CachedReading } from '@/stores/weather';
 import type { Basics } from '../module';
 import { choosePlace, samePlace } from './place';
 import { followPosition } from './position';
-import { reportOf, unitsOfLocale, type Units, type WeatherReport } from './report';
+import { createReport, unitsOfLocale, type Units, type WeatherReport } from './report';
 
 const FIRST_RETRY_MS = 5 * MINUTE;
 /** A reading is not called stale while an ordinary refresh is under way. */
@@ -96,7 +96,7 @@ export function startWeather(basics: Basics): WeatherService {
     const online = facts.online.getState();
     const settings = stores.weatherSettings.getState();
     const { devicePlace, reading } = stores.weatherCache.getState();
-    const { locale, uses24Hour } = facts.system.getState();
+    const system = facts.system.getState();
 
     const place = choosePlace(settings, access.granted.location ? devicePlace : null);
     if (reading && !samePlace(reading, place)) {
@@ -106,9 +106,9 @@ export function startWeather(basics: Basics): WeatherService {
     const clockSetBack = setback !== null && setback.at > now;
     if (moved || clockSetBack || (!online && setback?.failure === 'unreachable')) setback = null;
 
-    const units = settings.units ?? unitsOfLocale(locale);
+    const units = settings.units ?? unitsOfLocale(system.locale);
     const stale = !online || setback !== null || now > dueAt(reading, now) + GRACE_MS;
-    const report = reading && reportOf(reading, { units, uses24Hour, stale });
+    const report = reading && createReport(reading, { units, timeSettings: system, stale });
     const next: WeatherStatus = {
       place: moved ? place : last.place,
       report: shallow(report, last.report) ? last.report : report,

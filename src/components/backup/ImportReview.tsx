@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import type { OfferedBackup } from '@/backup';
 import { summarise, summariseArrivals } from '@/backup/summary';
 import { Banner, Button, Screen, Section } from '@/components/ui';
+import { toLocalTime } from '@/lib/localTime';
 import { useRuntime } from '@/runtime/useRuntime';
 
 import { Contents } from './Contents';
@@ -21,7 +22,10 @@ export function ImportReview({
   onImport,
   onCancel,
 }: ImportReviewProps): ReactNode {
-  const { manualPlace } = useStore(useRuntime().stores.weatherSettings);
+  const { facts, stores } = useRuntime();
+  const { manualPlace } = useStore(stores.weatherSettings);
+  const { timeZone } = useStore(facts.system);
+  const creationTime = toLocalTime(dayjs(backup.createdAt).valueOf(), timeZone);
   const [importing, setImporting] = useState(false);
   const lines = summarise(backup);
   const needsPlace = backup.weather.locationSource === 'manual' && !manualPlace;
@@ -51,7 +55,7 @@ export function ImportReview({
         title="Import this backup?"
         message="It replaces your settings, app rules and hide list. Your presets all stay."
       />
-      <Section title={`Made on ${dayjs(backup.createdAt).format('D MMMM YYYY')}`}>
+      <Section title={`Made on ${creationTime.format('D MMMM YYYY')}`}>
         <Contents
           lines={{
             ...lines,

@@ -5,7 +5,7 @@ import { ACTIVITY_MODULES } from '@/activities/registry';
 import type { WeatherStatus } from '@/activities/weather/service';
 import type { Activity } from '@/island/activity';
 import { counted } from '@/lib/counted';
-import { formatTimeOfDay } from '@/lib/time';
+import { formatTimeOfDay } from '@/lib/localTime';
 import type { AccessFacts, BluetoothDevice, PermissionName, SystemFacts } from '@/phone';
 import type { ModuleName, ModuleSwitches } from '@/stores/modules';
 import type { Tone } from '@/theme/palette';
@@ -54,8 +54,8 @@ function activitiesOf(name: ModuleName, { activities }: Situation): Activity[] {
   return activities.filter(({ kind }) => kind === name);
 }
 
-function nextAlarm({ nextAlarmAt, uses24Hour }: SystemFacts): string | null {
-  return nextAlarmAt === null ? null : formatTimeOfDay(nextAlarmAt, uses24Hour);
+function formatNextAlarm(system: SystemFacts): string | null {
+  return system.nextAlarmAt === null ? null : formatTimeOfDay(system.nextAlarmAt, system);
 }
 
 const NEWS: Record<
@@ -74,7 +74,7 @@ const NEWS: Record<
   navigation: (_, route) => route && 'Under way',
   alarms({ system }, timepiece) {
     if (timepiece) return timepiece.ringing ? 'Ringing' : timepiece.still ? 'Paused' : 'Running';
-    const next = nextAlarm(system);
+    const next = formatNextAlarm(system);
     return next && `Next ${next}`;
   },
 };
@@ -101,6 +101,6 @@ export function liveLinesOf(name: ModuleName, situation: Situation, now: number)
   const lines = activitiesOf(name, situation)
     .map((activity) => activity.wording(now))
     .map(({ title, source }) => ({ title, detail: source }));
-  const next = name === 'alarms' && nextAlarm(system);
+  const next = name === 'alarms' && formatNextAlarm(system);
   return next ? [...lines, { title: 'Next alarm', value: next }] : lines;
 }

@@ -1,29 +1,35 @@
-import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { WeatherStatus } from '@/activities/weather/service';
 import { Button, Card, Row, Text, useSnackbar } from '@/components/ui';
+import { toLocalTime } from '@/lib/localTime';
 import { useRuntime } from '@/runtime/useRuntime';
 import { SPACE } from '@/theme/tokens';
 
 import { OUTCOMES } from './wording';
 
-function headline({ place, report }: WeatherStatus, now: number): [string, string] {
+function formatHeadline(
+  { place, report }: WeatherStatus,
+  now: number,
+  timeZone: string,
+): [string, string] {
   if (!place) return ['Set location', 'Choose a place below to see its weather'];
   if (!report) return ['No weather yet', 'Not updated yet'];
-  const fetched = dayjs(report.fetchedAt);
-  const day = fetched.isSame(now, 'day') ? '' : fetched.format('D MMM, ');
+  const fetchTime = toLocalTime(report.fetchedAt, timeZone);
+  const isToday = fetchTime.isSame(toLocalTime(now, timeZone), 'day');
+  const day = isToday ? '' : fetchTime.format('D MMM, ');
   return [`${report.temperature} ${report.words}`, `Last updated ${day}${report.time}`];
 }
 
 export function LastUpdate(): ReactNode {
-  const { phone, weather } = useRuntime();
+  const { phone, facts, weather } = useRuntime();
+  const { timeZone } = useStore(facts.system);
   const status = useStore(weather.status);
   const [refreshing, setRefreshing] = useState(false);
   const say = useSnackbar();
-  const [title, subtitle] = headline(status, phone.clock.now());
+  const [title, subtitle] = formatHeadline(status, phone.clock.now(), timeZone);
 
   async function refresh(): Promise<void> {
     setRefreshing(true);

@@ -37,8 +37,8 @@ export function IslandPreview({ look, kind, state, looping }: IslandPreviewProps
   const { phone, facts } = useRuntime();
   const screen = upright(useStore(facts.screen));
   const [viewport, setViewport] = useState<Size | null>(null);
-  const uses24Hour = useStore(facts.system, (system) => system.uses24Hour);
-  const front = ACTIVITY_MODULES[kind].preview(phone.clock.now(), uses24Hour);
+  const system = useStore(facts.system);
+  const front = ACTIVITY_MODULES[kind].preview(phone.clock.now(), system);
   return (
     <View
       aria-hidden
