@@ -12,8 +12,8 @@ import { FrameGateContext } from '../motion/useFrames';
 import type { MakeRoom } from '../motion/windowKeeper';
 import { Contained } from './Contained';
 import { Island, UNMIRRORED, type Host } from './Island';
-import { paceScene } from './pace';
 import type { Shown } from './shown';
+import { throttleScene } from './throttleScene';
 import { LockedContext } from './useIsland';
 
 function PlacedIsland({ shown, makeRoom }: { shown: Shown; makeRoom: MakeRoom }): ReactNode {
@@ -49,13 +49,13 @@ function Vacant({ makeRoom }: { makeRoom: MakeRoom }): ReactNode {
 
 /** The real island: the queue's scene in the overlay window. */
 export function OverlayIsland(): ReactNode {
-  const { phone, island } = useRuntime();
+  const { phone, facts, island } = useRuntime();
   const [{ gate, makeRoom, own }] = useState(() =>
     openIslandWindow(phone, (run) => requestAnimationFrame(run)),
   );
   useLayoutEffect(() => own(), [own]);
-  const [paced] = useState(() => paceScene(island.scene, gate));
-  const shown = useSyncExternalStore(paced.subscribe, paced.current);
+  const [scene] = useState(() => throttleScene(island.scene, facts.screen, gate));
+  const shown = useSyncExternalStore(scene.subscribe, scene.getSnapshot);
   return (
     <FrameGateContext value={gate}>
       <Contained retryOn={shown} fallback={<Vacant makeRoom={makeRoom} />}>

@@ -16,7 +16,9 @@ const SEEDED = { seed: 8, numRuns: 300 };
 test('every derived ink reads on any island and in its wells', () => {
   fc.assert(
     fc.property(anyTones, ({ ground, well, muted, green, amber, yellow, red, blue }) =>
-      [muted, green, amber, yellow, red, blue].every((ink) => reads(ink, ground) && reads(ink, well)),
+      [muted, green, amber, yellow, red, blue].every(
+        (ink) => reads(ink, ground) && reads(ink, well),
+      ),
     ),
     SEEDED,
   );
