@@ -9,14 +9,15 @@ export const PLAYER_PACKAGE = 'org.example.player';
 
 type Change = Partial<RawNotification>;
 
-function posting(
+function createPostFactory(
   shape: Omit<RawNotification, 'postedAt'>,
 ): (change?: Change) => { post: RawNotification } {
-  const usual = { postedAt: VIRTUAL_START, importance: 4, hasContentIntent: true };
-  return (change) => ({ post: { ...usual, visibility: 'private', ...shape, ...change } });
+  const defaults = { postedAt: VIRTUAL_START, importance: 4, hasContentIntent: true };
+  // On Node 20, a leading spread gives each object its own hidden class, which skews the benchmark.
+  return (change) => ({ post: { visibility: 'private', ...defaults, ...shape, ...change } });
 }
 
-const chat = posting({
+const chat = createPostFactory({
   key: 'message',
   packageName: CHAT_PACKAGE,
   appLabel: 'Chat',
@@ -40,7 +41,7 @@ export function message(
 const call = { key: 'call', packageName: DIALER_PACKAGE, appLabel: 'Phone', title: 'Mara Quill' };
 const clock = { packageName: CLOCK_PACKAGE, appLabel: 'Clock', category: 'alarm' };
 
-export const ringingCall = posting({
+export const ringingCall = createPostFactory({
   ...call,
   category: 'call',
   flags: ['ongoing'],
@@ -48,14 +49,14 @@ export const ringingCall = posting({
   actions: [{ title: 'Decline' }, { title: 'Answer' }],
 });
 
-export const activeCall = posting({
+export const activeCall = createPostFactory({
   ...call,
   category: 'call',
   flags: ['ongoing'],
   actions: [{ title: 'Hang up' }],
 });
 
-export const ringingAlarm = posting({
+export const ringingAlarm = createPostFactory({
   ...clock,
   key: 'alarm',
   flags: ['ongoing'],
@@ -64,7 +65,7 @@ export const ringingAlarm = posting({
   actions: [{ title: 'Snooze' }, { title: 'Dismiss' }],
 });
 
-export const runningTimer = posting({
+export const runningTimer = createPostFactory({
   ...clock,
   key: 'timer',
   channelId: 'timers',
@@ -75,7 +76,7 @@ export const runningTimer = posting({
   actions: [{ title: 'Pause' }, { title: 'Add 1 min' }],
 });
 
-export const directions = posting({
+export const directions = createPostFactory({
   key: 'directions',
   packageName: 'org.example.maps',
   appLabel: 'Maps',
@@ -85,7 +86,7 @@ export const directions = posting({
   text: '350 m',
 });
 
-export const screenRecording = posting({
+export const screenRecording = createPostFactory({
   key: 'recording',
   packageName: 'com.android.systemui',
   appLabel: 'System UI',
@@ -95,7 +96,7 @@ export const screenRecording = posting({
   actions: [{ title: 'Stop' }],
 });
 
-export const download = posting({
+export const download = createPostFactory({
   key: 'download',
   packageName: 'org.example.files',
   appLabel: 'Files',

@@ -38,7 +38,7 @@ function faceOf({ raw, reading, app }: Note, exposure: Exposure): Face {
   };
 }
 
-function shown(
+function createActivityContent(
   { app, title, text }: Face,
   arrivedAt: number,
 ): Pick<Activity, 'kind' | 'priority' | 'wording' | 'nextTickAt'> {
@@ -61,9 +61,9 @@ export const notifications: ActivityModule<NotificationPayload> = {
   start({ phone, facts, stores, feed, own }, publish) {
     const inbox = new Inbox((name) => showsOnIsland(stores.appRules.getState(), name));
     const calls = trackPosted(feed, ({ reading }) => reading.kind === 'call' || null);
-    let built = new WeakMap<Note, Activity<NotificationPayload>>();
+    let activityCache = new WeakMap<Note, Activity<NotificationPayload>>();
 
-    function build(note: Note, exposure: Exposure): Activity<NotificationPayload> {
+    function createActivity(note: Note, exposure: Exposure): Activity<NotificationPayload> {
       const { notifDisplaySec, notifPreviewLine } = stores.settings.getState();
       const { key, packageName } = note.raw;
       const face = faceOf(note, exposure);
@@ -72,12 +72,12 @@ export const notifications: ActivityModule<NotificationPayload> = {
 
       function setDraft(draft: string): void {
         inbox.setDraft(key, draft);
-        offer();
+        publishActivities();
       }
 
       return {
-        ...shown(face, note.arrivedAt),
         id: `notification:${key}`,
+        ...createActivityContent(face, note.arrivedAt),
         edition: note.edition,
         ruledBy: packageName,
         displayMs: note.draft ? undefined : notifDisplaySec * SECOND,
@@ -95,18 +95,18 @@ export const notifications: ActivityModule<NotificationPayload> = {
         },
         onDismissed() {
           inbox.drop(note);
-          offer();
+          publishActivities();
         },
       };
     }
 
-    function offer(): void {
+    function publishActivities(): void {
       const activities: Activity<NotificationPayload>[] = [];
       for (const note of inbox.notes.values()) {
         const exposure = exposureOf(note.raw, facts.screen.getState(), facts.system.getState());
         if (exposure !== 'nothing') {
-          const activity = built.get(note) ?? build(note, exposure);
-          built.set(note, activity);
+          const activity = activityCache.get(note) ?? createActivity(note, exposure);
+          activityCache.set(note, activity);
           activities.push(activity);
         } else if (!note.draft) {
           inbox.drop(note);
@@ -116,19 +116,24 @@ export const notifications: ActivityModule<NotificationPayload> = {
     }
 
     feed.subscribe((event) => {
+      // Most notifications are removed long after their display time, which changes no activity.
+      const isLateRemoval = event.type === 'removed' && !inbox.notes.has(event.key);
       inbox.receive(event, phone.clock.now());
-      offer();
+      if (!isLateRemoval) publishActivities();
     });
     own(
       watch([facts.screen, facts.system, stores.settings, calls], () => {
-        built = new WeakMap();
-        offer();
+        activityCache = new WeakMap();
+        publishActivities();
       }),
     );
   },
 
   preview: (now) => ({
-    ...shown({ app: 'App', title: 'Sender', text: 'A message shows here.', picture: null }, now),
+    ...createActivityContent(
+      { app: 'App', title: 'Sender', text: 'A message shows here.', picture: null },
+      now,
+    ),
     id: 'notification:preview',
     controls: inertControls({ reply: 'Send', open: 'Open' }),
     payload: { appIcon: null, picture: null, draft: '', setDraft() {} },
