@@ -20,7 +20,7 @@ export interface Layer {
   /** The uniforms that never change, then those of the painter's settings. */
   ramp: number[];
   values: Value[];
-  /** How far it can draw beyond the outline, in the two units of its settings. */
+  /** The maximum distance it draws from the outline, on either side, in its settings' units. */
   reach: { thicknesses: number; haloes: number };
 }
 
@@ -41,7 +41,7 @@ function rampOf(inks: Ink[]): number[] {
   return [inks.length, ...wrapped.flat()];
 }
 
-function layerOf(
+function createLayer(
   painter: Layer['painter'],
   inks: Ink[],
   settings: Settings<typeof RIM_SETTINGS>,
@@ -55,20 +55,20 @@ function layerOf(
     ramp: rampOf(inks),
     values: Object.values(settings),
     reach: {
-      thicknesses: peakOf(lift) + peakOf(width) / 2,
-      haloes: peakOf(offset) + swing + (peakOf(glow) > 0 ? peakOf(spread) : 0),
+      thicknesses: Math.abs(peakOf(lift)) + peakOf(width) / 2,
+      haloes: Math.abs(peakOf(offset)) + swing + (peakOf(glow) > 0 ? peakOf(spread) : 0),
     },
   };
 }
 
 export function ribbon(inks: Ink[], chosen?: RibbonSettings): Layer {
   const settings = { ...RIBBON_SETTINGS, ...chosen };
-  return layerOf('ribbon', inks, settings, peakOf(settings.wave) + peakOf(settings.wobble));
+  return createLayer('ribbon', inks, settings, peakOf(settings.wave) + peakOf(settings.wobble));
 }
 
 export function marks(inks: Ink[], chosen: MarkSettings): Layer {
   const settings = { ...MARK_SETTINGS, ...chosen };
-  return layerOf('marks', inks, settings, peakOf(settings.rise));
+  return createLayer('marks', inks, settings, peakOf(settings.rise));
 }
 
 /** Round marks, `size` thicknesses across. */

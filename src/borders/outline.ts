@@ -42,9 +42,13 @@ export function cornersOf({ width, height, radius, shoulder, joined }: Outline):
 export function outlinePath(Skia: SkiaApi, outline: Outline): SkPath {
   'worklet';
   const { top, bottom, shoulder } = cornersOf(outline);
-  const { x: left, y } = outline;
-  const right = left + outline.width;
-  const base = y + outline.height;
+  const { x: left, y, width, height } = outline;
+  // Skia fills and clips a rounded rectangle analytically. Any other path needs a mask per frame.
+  if (top === bottom && shoulder === 0) {
+    return Skia.Path.RRect({ rect: { x: left, y, width, height }, rx: bottom, ry: bottom });
+  }
+  const right = left + width;
+  const base = y + height;
   const quarterCircle = Math.SQRT1_2;
   const builder = Skia.PathBuilder.Make()
     .moveTo(right - top + shoulder, y)

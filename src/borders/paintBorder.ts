@@ -1,7 +1,8 @@
-import type { SkCanvas, SkColor, SkRect, SkRuntimeEffect } from '@shopify/react-native-skia';
+import type { SkCanvas, SkColor, SkRuntimeEffect } from '@shopify/react-native-skia';
 
 import { clamp } from '@/lib/numbers';
 
+import { getDrawRects } from './drawRects';
 import type { Layer } from './layer';
 import { cornersOf, type Outline, type SkiaApi } from './outline';
 import { MARK_SHADER } from './painters/marks';
@@ -9,6 +10,9 @@ import { RIBBON_SHADER } from './painters/ribbon';
 import { FEATHER, haloOf } from './painters/rim';
 import { NO_ALBUM_COLOR, type BorderStyle } from './style';
 import { valueAt } from './track';
+
+/** No layer draws further inside the outline than this, or than it draws outside. */
+const MAX_INSET_HALOES = 0.6;
 
 export interface BorderFrame {
   style: BorderStyle;
@@ -43,29 +47,6 @@ export function layerReach({ reach }: Layer, thickness: number): number {
   return Math.ceil(reach.thicknesses * thickness + reach.haloes * haloOf(thickness) + FEATHER);
 }
 
-/** The strips that a border can touch, so that the middle of a card is never shaded. */
-function stripsOf(outline: Outline, reach: number, depth: number): SkRect[] {
-  'worklet';
-  const { bottom, shoulder, topEdge } = cornersOf(outline);
-  const x = outline.x - shoulder - reach;
-  const y = outline.y - (topEdge > 0 ? reach : 0);
-  const width = outline.width + 2 * (shoulder + reach);
-  const end = outline.y + outline.height + reach;
-  const inset = depth + bottom * (1 - Math.SQRT1_2);
-  if (Math.min(outline.width, outline.height) < 4 * inset) {
-    return [{ x, y, width, height: end - y }];
-  }
-  const upper = outline.y + inset;
-  const lower = outline.y + outline.height - inset;
-  const side = shoulder + reach + inset;
-  return [
-    { x, y, width, height: upper - y },
-    { x, y: upper, width: side, height: lower - upper },
-    { x: x + width - side, y: upper, width: side, height: lower - upper },
-    { x, y: lower, width, height: end - lower },
-  ];
-}
-
 /** Draws one frame of a border. It belongs above the island's fill and outside its clip. */
 export function paintBorder(Skia: SkiaApi, canvas: SkCanvas, frame: BorderFrame): void {
   'worklet';
@@ -82,15 +63,15 @@ export function paintBorder(Skia: SkiaApi, canvas: SkCanvas, frame: BorderFrame)
   );
 
   const paint = Skia.Paint();
-  // The shader softens its own edges; softened strips would show their seams.
+  // The shader anti-aliases the border. Anti-aliased rectangles would show seams.
   paint.setAntiAlias(false);
   for (const layer of style.layers) {
     const settings = layer.values.map((value) => valueAt(value, phase, progress));
     const shader = effectOf(Skia, layer.painter).makeShader(shared.concat(layer.ramp, settings));
     paint.setShader(shader);
-    for (const strip of stripsOf(outline, layerReach(layer, thickness), 0.6 * halo)) {
-      canvas.drawRect(strip, paint);
-    }
+    const outset = layerReach(layer, thickness);
+    const inset = Math.min(outset, MAX_INSET_HALOES * halo);
+    for (const rect of getDrawRects(outline, outset, inset)) canvas.drawRect(rect, paint);
     shader.dispose();
   }
   paint.dispose();
