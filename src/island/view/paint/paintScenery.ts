@@ -1,4 +1,12 @@
-import { Skia, TileMode, type SkCanvas, type SkColor } from '@shopify/react-native-skia';
+import {
+  FilterMode,
+  MipmapMode,
+  Skia,
+  TileMode,
+  type SkCanvas,
+  type SkColor,
+  type SkImage,
+} from '@shopify/react-native-skia';
 
 import { cardScale, type Shape } from '../../geometry/pose';
 import { centreOf, rightOf } from '../../geometry/rect';
@@ -8,10 +16,29 @@ import { GRID_PIXELS, GRID_RECT } from './sampleArt';
 import { barLevel, WAVEFORM_BARS } from './waveform';
 
 const BACKDROP_RISE = 56;
+const BLUR_SIZE = 32;
+const BLUR_RECT = { x: 0, y: 0, width: BLUR_SIZE, height: BLUR_SIZE };
 
 export function colorOf({ red, green, blue }: Mood): SkColor {
   'worklet';
   return new Float32Array([red, green, blue, 1]);
+}
+
+/**
+ * Upscales the art's colour grid with a cubic B-spline, which acts as a wide blur. Cubic sampling
+ * reads 16 texels per pixel, so it runs at `BLUR_SIZE` and the card is filled by linear sampling.
+ */
+function createBlurredImage(gridPixels: number[]): SkImage | undefined {
+  'worklet';
+  const data = Skia.Data.fromBytes(new Uint8Array(gridPixels));
+  const gridImage = Skia.Image.MakeImage(GRID_PIXELS, data, ART_GRID * 4);
+  const surface = Skia.Surface.Make(BLUR_SIZE, BLUR_SIZE);
+  if (gridImage) surface?.getCanvas().drawImageRectCubic(gridImage, GRID_RECT, BLUR_RECT, 1, 0);
+  const blurredImage = surface?.makeImageSnapshot();
+  surface?.dispose();
+  gridImage?.dispose();
+  data.dispose();
+  return blurredImage;
 }
 
 export function paintBackdrop(
@@ -27,14 +54,14 @@ export function paintBackdrop(
   const paint = Skia.Paint();
   paint.setDither(true);
 
-  // A B-spline spreads each of the grid's pixels into its neighbours: a wide blur in one pass.
-  const data = Skia.Data.fromBytes(new Uint8Array(backdropPixels.get()));
-  const image = Skia.Image.MakeImage(GRID_PIXELS, data, ART_GRID * 4);
+  const image = createBlurredImage(backdropPixels.get());
   paint.setAlphaf(opacity.get());
-  if (image) canvas.drawImageRectCubic(image, GRID_RECT, area, 1, 0, paint);
+  if (image) {
+    canvas.drawImageRectOptions(image, BLUR_RECT, area, FilterMode.Linear, MipmapMode.None, paint);
+  }
 
   const from = y + backdrop.plainTop;
-  const veil = Skia.Shader.MakeLinearGradient(
+  const gradient = Skia.Shader.MakeLinearGradient(
     { x, y: from },
     { x, y: from + BACKDROP_RISE },
     [1, 0.78, 0.42, 0.13, 0].map((alpha) => new Float32Array([...ground.slice(0, 3), alpha])),
@@ -43,12 +70,11 @@ export function paintBackdrop(
   );
   paint.setAlphaf(1);
   paint.setDither(false);
-  paint.setShader(veil);
+  paint.setShader(gradient);
   canvas.drawRect({ ...area, height: backdrop.plainTop + BACKDROP_RISE }, paint);
 
-  veil.dispose();
+  gradient.dispose();
   image?.dispose();
-  data.dispose();
   paint.dispose();
 }
 
