@@ -15,6 +15,11 @@ import { FrameGateContext } from './useFrames';
 import { MORPH_MS, useMotionMs } from './useMotionMs';
 
 const EASE_OUT = Easing.bezier(0.24, 0.66, 0.16, 1);
+/**
+ * After a slow render, the first frame's timestamp predates the start of the animation. Without
+ * this lower bound, that frame would show no change.
+ */
+const MIN_PROGRESS = 0.04;
 
 /** Ease-out with no bounce. The phone's facts decide about reduced motion, through `duration`. */
 export function easeTo(target: number, duration: number): number {
@@ -31,16 +36,16 @@ interface Span<Value> {
   to: Value;
 }
 
-function mixed<Value extends Numbers<Value>>(span: Span<Value>, progress: number): Value {
+function interpolateSpan<Value extends Numbers<Value>>(span: Span<Value>, progress: number): Value {
   'worklet';
-  const left = 1 - clamp(progress, 0, 1);
-  if (left === 0) return span.to;
+  const remaining = 1 - clamp(progress, MIN_PROGRESS, 1);
+  if (remaining === 0) return span.to;
   const from = span.from as Record<string, number>;
-  const mix = (Array.isArray(span.to) ? [] : {}) as Record<string, number>;
+  const result = (Array.isArray(span.to) ? [] : {}) as Record<string, number>;
   for (const [key, to] of Object.entries(span.to as Record<string, number>)) {
-    mix[key] = to + ((from[key] ?? to) - to) * left;
+    result[key] = to + ((from[key] ?? to) - to) * remaining;
   }
-  return mix as Value;
+  return result as Value;
 }
 
 function retarget<Value extends Numbers<Value>>(
@@ -51,7 +56,7 @@ function retarget<Value extends Numbers<Value>>(
 ): void {
   span.modify((last) => {
     'worklet';
-    const from = mixed(last, progress.get());
+    const from = interpolateSpan(last, progress.get());
     progress.set(0);
     progress.set(easeTo(1, motionMs));
     return { ...last, from, to };
@@ -64,7 +69,7 @@ type Tween<Value> = [current: DerivedValue<Value>, moveTo: (to: Value, motionMs:
 export function useTween<Value extends Numbers<Value>>(first: Value): Tween<Value> {
   const span = useSharedValue({ from: first, to: first });
   const progress = useSharedValue(1);
-  const current = useDerivedValue(() => mixed(span.get(), progress.get()));
+  const current = useDerivedValue(() => interpolateSpan(span.get(), progress.get()));
   return [current, (to, motionMs) => retarget(span, progress, to, motionMs)];
 }
 
