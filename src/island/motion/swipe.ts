@@ -1,10 +1,12 @@
 import type { Gesture } from '../scene';
 
-/** A flick counts for where it would be this many seconds later. */
-const FOLLOW_THROUGH = 0.08;
-const FAR_ENOUGH = 24;
+/** A short drag is projected this far ahead at its release velocity. */
+const PROJECTION_SECONDS = 0.08;
+/** Longer drags ignore velocity, because a dropped frame can give its estimate the wrong sign. */
+const MAX_PROJECTED_DRAG_DP = 72;
+const MIN_SWIPE_DP = 24;
 /** The top of the screen leaves little room for a swipe up. */
-const FAR_ENOUGH_UP = 10;
+const MIN_SWIPE_UP_DP = 10;
 
 interface Release {
   translationX: number;
@@ -13,17 +15,19 @@ interface Release {
   velocityY: number;
 }
 
-/** Null for a drag that stayed short, or that was being taken back as the finger lifted. */
-export function swipeOf(release: Release): Gesture | null {
+/** Returns null if the drag is below the swipe threshold, or was reversing at release. */
+export function classifySwipe(release: Release): Gesture | null {
   'worklet';
   const { translationX, translationY, velocityX, velocityY } = release;
-  const x = translationX + velocityX * FOLLOW_THROUGH;
-  const y = translationY + velocityY * FOLLOW_THROUGH;
+  const isShortDrag = Math.hypot(translationX, translationY) < MAX_PROJECTED_DRAG_DP;
+  const projectionSeconds = isShortDrag ? PROJECTION_SECONDS : 0;
+  const x = translationX + velocityX * projectionSeconds;
+  const y = translationY + velocityY * projectionSeconds;
   if (Math.abs(x) > Math.abs(y)) {
-    if (Math.abs(x) < FAR_ENOUGH || x * translationX < 0) return null;
+    if (Math.abs(x) < MIN_SWIPE_DP || x * translationX < 0) return null;
     return x < 0 ? 'swipeLeft' : 'swipeRight';
   }
   if (y * translationY < 0) return null;
-  if (y <= -FAR_ENOUGH_UP) return 'swipeUp';
-  return y >= FAR_ENOUGH ? 'swipeDown' : null;
+  if (y <= -MIN_SWIPE_UP_DP) return 'swipeUp';
+  return y >= MIN_SWIPE_DP ? 'swipeDown' : null;
 }

@@ -2,7 +2,7 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { swipeOf } from '../motion/swipe';
+import { classifySwipe } from '../motion/swipe';
 import { easeTo } from '../motion/useTween';
 import type { IslandInput } from '../scene';
 
@@ -50,7 +50,7 @@ export function islandGesture(finger: Finger, wiring: Wiring): ComposedGesture {
       pullY.set(translationY);
     })
     .onEnd((release, completed) => {
-      const swipe = completed && !held.get() ? swipeOf(release) : null;
+      const swipe = completed && !held.get() ? classifySwipe(release) : null;
       if (swipe) scheduleOnRN(gesture, swipe);
     })
     .onFinalize(() => {
