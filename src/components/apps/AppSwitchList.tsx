@@ -11,6 +11,9 @@ import { AppRow } from './AppRow';
 import { ListingState } from './ListingState';
 import { useApps } from './useApps';
 
+/** Each keystroke in the search field re-renders every mounted row, so few are kept off screen. */
+const DRAW_DISTANCE_DP = 160;
+
 interface AppSwitchListProps {
   title: string;
   /** What a switch does. */
@@ -70,6 +73,7 @@ export function AppSwitchList({
       }
       data={shown}
       keyExtractor={(app) => app.packageName}
+      drawDistance={DRAW_DISTANCE_DP}
       renderItem={({ item, index }) => (
         <AppRow
           app={item}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/theme/palette';
@@ -95,15 +95,27 @@ export function SwitchRow({
   disabled,
   ...row
 }: RowProps & SwitchState): ReactNode {
+  // Only the toggled row animates, so a switch does not slide when a list recycles its row.
+  const [toggledTitle, setToggledTitle] = useState<string | null>(null);
+
+  function handleChange(nextValue: boolean): void {
+    setToggledTitle(row.title);
+    onChange(nextValue);
+  }
+
   return (
     <SwitchTarget
       label={row.title}
       accessibilityHint={row.subtitle}
-      {...{ value, onChange, disabled }}
+      value={value}
+      onChange={handleChange}
+      disabled={disabled}
       style={styles.row}
     >
-      {/* A recycled list row starts afresh, so that its switch does not slide. */}
-      <RowContent {...row} trailing={<SwitchTrack key={row.title} on={value} />} />
+      <RowContent
+        {...row}
+        trailing={<SwitchTrack on={value} animated={toggledTitle === row.title} />}
+      />
     </SwitchTarget>
   );
 }

@@ -41,12 +41,18 @@ export function Switch(props: SwitchState & { label: string }): ReactNode {
   );
 }
 
-export function SwitchTrack({ on }: { on: boolean }): ReactNode {
+export function SwitchTrack({
+  on,
+  animated = true,
+}: {
+  on: boolean;
+  animated?: boolean;
+}): ReactNode {
   const styles = useStyles();
-  const eased = useEased(['backgroundColor', 'transform']);
+  const transition = useEased(['backgroundColor', 'transform']);
   return (
-    <Animated.View style={[styles.track, on && styles.trackOn, eased]}>
-      <Animated.View style={[styles.knob, on && styles.knobOn, eased]} />
+    <Animated.View style={[styles.track, on && styles.trackOn, animated && transition]}>
+      <Animated.View style={[styles.knob, on && styles.knobOn, animated && transition]} />
     </Animated.View>
   );
 }
