@@ -17,6 +17,8 @@ import { describeStyle } from './wording';
 
 /** On a lower screen the sliders scroll away with the grid. */
 const HEIGHT_TO_PIN_SLIDERS = 760;
+/** Keeps every family mounted, because creating a canvas during a scroll drops frames. */
+const DRAW_DISTANCE_DP = 2500;
 
 type BorderChoice = Partial<Pick<Look, 'borderStyleId' | 'borderSpeed' | 'borderThicknessDp'>>;
 
@@ -80,6 +82,7 @@ export function BordersScreen(): ReactNode {
             {roomy && sliders}
           </>
         }
+        drawDistance={DRAW_DISTANCE_DP}
         ListHeaderComponent={roomy ? null : sliders}
         renderItem={({ item, index }) => (
           <FamilyGrid

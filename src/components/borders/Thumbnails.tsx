@@ -12,7 +12,7 @@ import { usePictureDisposal } from '@/island/motion/usePictureDisposal';
 import type { Look } from '@/stores/look';
 
 import { cellCorner, cellsAbove, thumbnailOutline, thumbnailThickness, type Grid } from './grid';
-import { useThumbnailTime } from './useThumbnailTime';
+import { useThumbnailClock } from './useThumbnailClock';
 
 /** What the styles that follow the content are shown following. */
 const EXAMPLE = { tint: '#ff8f86', progress: 0.65 };
@@ -26,21 +26,26 @@ export interface ThumbnailsProps {
   viewHeight: number;
 }
 
-/** A grid's live thumbnails, on one canvas. Only the rows in view are drawn. */
+/** A grid's live thumbnails, on one canvas. */
 export function Thumbnails({ borders, grid, look, end, viewHeight }: ThumbnailsProps): ReactNode {
-  const scrolled = use(ScrolledContext);
-  const viewTop = useDerivedValue(() => (scrolled?.get() ?? 0) - (end - grid.height));
-  const from = useDerivedValue(() => cellsAbove(grid, viewTop.get()));
-  const until = useDerivedValue(() =>
+  const scrollOffset = use(ScrolledContext);
+  const viewTop = useDerivedValue(() => (scrollOffset?.get() ?? 0) - (end - grid.height));
+  const visibleStart = useDerivedValue(() => cellsAbove(grid, viewTop.get()));
+  const visibleEnd = useDerivedValue(() =>
     cellsAbove(grid, viewTop.get() + viewHeight + 1.5 * grid.cellHeight),
   );
 
-  const moves = borders.some(({ id }) => borderMoves(id));
-  const wanted = useDerivedValue(() => moves && from.get() < until.get());
-  const time = useThumbnailTime(wanted, viewTop, look.borderSpeed);
+  const hasMovingBorder = borders.some(({ id }) => borderMoves(id));
+  const isClockEnabled = useDerivedValue(
+    () => hasMovingBorder && visibleStart.get() < visibleEnd.get(),
+  );
+  const { timeMs, isAnimating } = useThumbnailClock(isClockEnabled, viewTop, look.borderSpeed);
+  // An animating grid draws only its visible rows. A paused one draws all, so scrolling needs no redraw.
+  const startIndex = useDerivedValue(() => (isAnimating.get() ? visibleStart.get() : 0));
+  const endIndex = useDerivedValue(() => (isAnimating.get() ? visibleEnd.get() : borders.length));
 
   const mirrored = I18nManager.getConstants().isRTL;
-  const ground = Skia.Color(look.bgColor);
+  const backgroundColor = Skia.Color(look.bgColor);
   const frame = {
     outline: thumbnailOutline(look.cornersOn),
     speed: 1,
@@ -55,19 +60,19 @@ export function Thumbnails({ borders, grid, look, end, viewHeight }: ThumbnailsP
     const canvas = recorder.beginRecording();
     const pill = outlinePath(Skia, frame.outline);
     const fill = Skia.Paint();
-    fill.setColor(ground);
-    borders.slice(from.get(), until.get()).forEach((style, index) => {
-      const { start, top } = cellCorner(grid, from.get() + index);
+    fill.setColor(backgroundColor);
+    borders.slice(startIndex.get(), endIndex.get()).forEach((style, index) => {
+      const { start, top } = cellCorner(grid, startIndex.get() + index);
       const centre = start + grid.cellWidth / 2;
       canvas.save();
       canvas.translate(mirrored ? grid.width - centre : centre, top + grid.pillCentreY);
       canvas.scale(grid.pillScale, grid.pillScale);
       canvas.drawPath(pill, fill);
-      paintBorder(Skia, canvas, { ...frame, style, timeMs: time.get() });
+      paintBorder(Skia, canvas, { ...frame, style, timeMs: timeMs.get() });
       canvas.restore();
     });
     const recorded = recorder.finishRecordingAsPicture();
-    for (const used of [fill, pill, recorder]) used.dispose();
+    for (const resource of [fill, pill, recorder]) resource.dispose();
     return recorded;
   });
   usePictureDisposal(picture);
