@@ -121,5 +121,10 @@ export function startSystem({ sim, commands, post }: Platform): System {
       });
     }
   });
+  sim.state.subscribe(({ granted, watchedForLoss }, previousState) => {
+    const isRestored =
+      granted !== previousState.granted && watchedForLoss.every((name) => granted[name]);
+    if (isRestored) sim.remove(LOSS_NOTICE_KEY);
+  });
   return system;
 }
