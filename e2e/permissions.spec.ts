@@ -116,6 +116,29 @@ test('the notice of a loss opens onboarding at that permission, with a way out',
   await expect(phone.app.getByRole('switch', { name: 'Music' })).not.toBeChecked();
 });
 
+test('system Back returns to the previous onboarding page', async ({ phone }) => {
+  await phone.open({ start: 'fresh' });
+  await next(phone, 'Display over other apps');
+  await phone.screen.getByRole('button', { name: 'System back' }).click();
+  await expectPage(phone, 'App list');
+});
+
+test('system Back on the first onboarding page leaves the app', async ({ phone }) => {
+  await phone.open({ start: 'fresh' });
+  await expectPage(phone, 'App list');
+  await phone.screen.getByRole('button', { name: 'System back' }).click();
+  await expect(heading(phone, 'App list')).toBeHidden();
+});
+
+test('granting a lost permission again removes its notice', async ({ phone }) => {
+  const getPostedKeys = () => phone.run(({ sim }) => sim.posted().map(({ key }) => key));
+  await phone.open();
+  await phone.playSteps({ permissions: { accessibility: false } });
+  expect(await getPostedKeys()).toContain('permission-lost');
+  await phone.playSteps({ permissions: { accessibility: true } });
+  expect(await getPostedKeys()).not.toContain('permission-lost');
+});
+
 test('the pages turn with a swipe', async ({ phone }) => {
   await phone.open({ start: 'fresh' });
   await expectPage(phone, 'App list');

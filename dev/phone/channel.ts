@@ -4,6 +4,7 @@ import type { Unsubscribe } from '@/phone';
 export interface Channel<Event> {
   subscribe(listener: (event: Event) => unknown): Unsubscribe;
   emit(event: Event): void;
+  hasListeners(): boolean;
   clear(): void;
 }
 
@@ -15,6 +16,7 @@ export function createChannel<Event = void>(): Channel<Event> {
       return () => void listeners.delete(listener);
     },
     emit: (event) => listeners.forEach((listener) => listener(event)),
+    hasListeners: () => listeners.size > 0,
     clear: () => listeners.clear(),
   };
 }

@@ -49,6 +49,8 @@ export interface SimulatedPhone extends Records, Shade, WindowControls {
   allow(word: string): void;
   /** What the owner chooses the next time that Eyot asks for a file. */
   offerFile(name: string, text: string): void;
+  /** Dispatches Back to `phone.interceptBack` listeners. Returns false if there are none. */
+  dispatchBackToApp(): boolean;
   /** An error that nothing caught. */
   crash(error: unknown): Promise<void>;
   /** Drops Eyot's listeners, deadlines and window. The phone carries on. */
@@ -69,6 +71,7 @@ export function createSimulatedPhone(options: PhoneOptions = {}): SimulatedPhone
   const { notifications, shade } = simulateNotifications(core);
   const { overlay, controls } = simulateOverlay(core);
   const crashes = core.toProcess<unknown>();
+  const appBackPresses = core.toProcess();
   const offered: PickedFile[] = [];
 
   const phone: Phone = {
@@ -77,6 +80,7 @@ export function createSimulatedPhone(options: PhoneOptions = {}): SimulatedPhone
     identity: { packageName: OWN_PACKAGE, version, system: 'Android 16 (simulated)' },
     clock: core.clock,
     newUuid: () => crypto.randomUUID(),
+    interceptBack: appBackPresses.subscribe,
     notifications,
     overlay,
     permissions,
@@ -119,6 +123,11 @@ export function createSimulatedPhone(options: PhoneOptions = {}): SimulatedPhone
       state.setState(({ refused }) => ({ refused: refused.filter((each) => each !== word) })),
     offerFile: (name, text) =>
       void offered.push({ name, bytes: new Blob([text]).size, readText: async () => text }),
+    dispatchBackToApp() {
+      const isIntercepted = appBackPresses.hasListeners();
+      appBackPresses.emit();
+      return isIntercepted;
+    },
     crash(error) {
       crashes.emit(error);
       return settle();

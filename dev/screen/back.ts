@@ -10,6 +10,10 @@ function closeModal(): boolean {
 /** Offers Back to each window in turn, from the top. If none wants it, the app closes. */
 export function goBack({ sim, apps: { system }, process }: Desk): void {
   if (sim.pressBack() || system.back()) return;
-  if (appOpen(sim.state.getState()) && (closeModal() || process.getState().back?.())) return;
+  if (
+    appOpen(sim.state.getState()) &&
+    (closeModal() || sim.dispatchBackToApp() || process.getState().back?.())
+  )
+    return;
   system.launch(null);
 }

@@ -11,6 +11,7 @@ import { notificationParts } from '../eyot-notifications';
 import { onOngoingSignal, overlayParts } from '../eyot-overlay';
 import { permissions } from '../eyot-permissions';
 import { appConfigSchema } from './appConfig';
+import { interceptBack } from './back';
 import { captureCrashes } from './crashes';
 import { files } from './files';
 import { haptics } from './haptics';
@@ -35,6 +36,7 @@ export function createAndroidPhone(): Phone {
     media: notificationParts.media,
     pictures,
     permissions,
+    interceptBack,
     online,
     location,
     weather: createForecastClient({ ...extra.forecast, identity, now: clock.now }),

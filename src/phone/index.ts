@@ -12,7 +12,7 @@ import type { Overlay } from './overlay';
 import type { Permissions } from './permissions';
 import type { Pictures } from './pictures';
 import type { AppIdentity, Clock, Crashes, Files, Haptics, Storage } from './services';
-import type { Source } from './source';
+import type { Source, Unsubscribe } from './source';
 import type { Location, WeatherSource } from './weather';
 
 export type * from './device';
@@ -39,6 +39,8 @@ export interface Phone {
   foregroundApp: Source<string | null>;
   /** Whether Eyot's own screens are in front. */
   appOpen: Source<boolean>;
+  /** While subscribed, Back on Eyot's screens calls `listener` instead of navigating. */
+  interceptBack(listener: () => void): Unsubscribe;
   online: Source<boolean>;
   battery: Source<BatteryFacts>;
   /** The connected devices; null without the permission. */

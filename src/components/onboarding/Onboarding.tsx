@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,7 +23,7 @@ import { PermissionPage } from './PermissionPage';
 const PICTURE_HEIGHT = 72;
 
 export function Onboarding(): ReactNode {
-  const { stores } = useRuntime();
+  const { phone, stores } = useRuntime();
   const look = useStore(stores.settings);
   const wash = washOf(usePalette());
   const insets = useSafeAreaInsets();
@@ -32,9 +32,14 @@ export function Onboarding(): ReactNode {
   const looping = useMayLoop();
   const eased = useEased(['transform', 'opacity'], 'calm');
   const [returning] = useState(stores.setup.getState().finished);
-  const [current, setCurrent] = useState(firstPageFor(useLostPermissions()));
+  const [pageIndex, setPageIndex] = useState(firstPageFor(useLostPermissions()));
 
-  const page = PAGES[current] ?? PAGES[0];
+  useEffect(() => {
+    if (pageIndex === 0) return;
+    return phone.interceptBack(() => setPageIndex(pageIndex - 1));
+  }, [phone, pageIndex]);
+
+  const page = PAGES[pageIndex] ?? PAGES[0];
 
   const spareAbove = ({ room }: Page): number => height - insets.bottom - room * fontScale;
   // The words and the button come before the pictures.
@@ -71,7 +76,7 @@ export function Onboarding(): ReactNode {
             />
           </Animated.View>
         )}
-        <Pager current={current} onTurn={setCurrent}>
+        <Pager current={pageIndex} onTurn={setPageIndex}>
           {PAGES.map((each) => (
             <View key={each.title} style={[styles.fill, { paddingTop: topOf(each) }]}>
               <PermissionPage page={each} plain={cramped(each) && !short} />
@@ -81,7 +86,7 @@ export function Onboarding(): ReactNode {
         <Snackbar bottom={0} />
       </View>
       <AppNotice bottom={0} />
-      <PagerFooter current={current} turnTo={setCurrent} onFinish={finish} />
+      <PagerFooter current={pageIndex} turnTo={setPageIndex} onFinish={finish} />
       {returning && (
         <View style={[styles.close, { top: insets.top, right: insets.right }]}>
           <IconButton label="Close set-up" icon="close" tone="text" onPress={finish} />
