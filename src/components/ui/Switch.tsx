@@ -49,10 +49,12 @@ export function SwitchTrack({
   animated?: boolean;
 }): ReactNode {
   const styles = useStyles();
-  const transition = useEased(['backgroundColor', 'transform']);
+  const easedTransition = useEased(['backgroundColor', 'transform']);
+  // The transition stays attached, because on Android a newly attached one starts from transparent.
+  const transition = animated ? easedTransition : { ...easedTransition, transitionDuration: 0 };
   return (
-    <Animated.View style={[styles.track, on && styles.trackOn, animated && transition]}>
-      <Animated.View style={[styles.knob, on && styles.knobOn, animated && transition]} />
+    <Animated.View style={[styles.track, on && styles.trackOn, transition]}>
+      <Animated.View style={[styles.knob, on && styles.knobOn, transition]} />
     </Animated.View>
   );
 }
