@@ -26,3 +26,8 @@ it.each([
 ])('clamps the out-of-range timestamp %d to the year %d', (timestamp, expectedYear) => {
   expect(toLocalTime(timestamp, 'UTC').year()).toBe(expectedYear);
 });
+
+it('uses the system time zone for an id that Intl rejects', () => {
+  const timestamp = Date.parse('2027-01-15T19:05:00Z');
+  expect(toLocalTime(timestamp, 'GMT+00:00').format('HH:mm')).toBe('19:05');
+});

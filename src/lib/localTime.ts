@@ -12,21 +12,31 @@ export type TimeSettings = Pick<SystemFacts, 'timeZone' | 'uses24Hour'>;
 /** `Intl` throws on a timestamp outside `Date`'s range, and a notification can contain any. */
 const MAX_TIMESTAMP = Date.UTC(9999, 0);
 
+/** Hermes on Android treats `h23` as `h24` unless the locale's default is `h23`. */
+const LOCALE = 'en-GB';
+const FORMAT_OPTIONS: Intl.DateTimeFormatOptions = {
+  hourCycle: 'h23',
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+};
+
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat(LOCALE, { ...FORMAT_OPTIONS, timeZone });
+  } catch {
+    // `Intl` rejects a custom id such as "GMT+08:00", but defaults to the system's current zone.
+    return new Intl.DateTimeFormat(LOCALE, FORMAT_OPTIONS);
+  }
+}
 
 /** Cached, because construction is slow and a running timer formats a time every second. */
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  const cachedFormatter = formattersByTimeZone.get(timeZone);
-  if (cachedFormatter) return cachedFormatter;
-  const formatter = new Intl.DateTimeFormat('en-GB', {
-    timeZone,
-    hourCycle: 'h23',
-    year: 'numeric',
-    month: 'numeric',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: 'numeric',
-  });
+  const formatter = formattersByTimeZone.get(timeZone) ?? createFormatter(timeZone);
   formattersByTimeZone.set(timeZone, formatter);
   return formatter;
 }
