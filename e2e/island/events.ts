@@ -1,14 +1,9 @@
-import type { Step } from '../../dev/replay/steps';
 import type { MediaSession, RawNotification } from '../../src/phone';
 import type { Settings } from '../../src/stores/settings';
 import { expect, type PhonePage } from '../support';
 
 export function choose(phone: PhonePage, settings: Partial<Settings>) {
   return phone.run(({ runtime }, chosen) => runtime.stores.settings.setState(chosen), settings);
-}
-
-export function playSteps(phone: PhonePage, steps: Step[]) {
-  return phone.run((desk, scenario) => desk.play(scenario), steps);
 }
 
 /** A player that reports this and then never answers a command. */

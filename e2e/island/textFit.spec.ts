@@ -9,11 +9,11 @@ import {
 } from '../../dev/replay/samples';
 import { MINUTE } from '../../src/lib/time';
 import { expect, test } from '../support';
-import { choose, playSteps, restsAs } from './events';
+import { choose, restsAs } from './events';
 
 test.beforeEach(async ({ phone }) => {
   await phone.open({ clock: 'still', desk: 'off', size: '320x640' });
-  await playSteps(phone, [{ device: { reduceMotion: true } }]);
+  await phone.playSteps({ device: { reduceMotion: true } });
 });
 
 function getTruncatedTexts(face) {
@@ -40,7 +40,7 @@ const COMPACT_VALUES = {
 
 for (const [name, step] of Object.entries(COMPACT_VALUES)) {
   test(`a narrow pill never truncates ${name}`, async ({ phone }) => {
-    await playSteps(phone, [step]);
+    await phone.playSteps(step);
     for (const widthDp of PILL_WIDTHS) {
       await choose(phone, { widthDp });
       await restsAs(phone, 'compact');
@@ -75,7 +75,7 @@ const CARDS = {
 
 for (const [name, steps] of Object.entries(CARDS)) {
   test(`on a 320 dp screen, the card for ${name} truncates no text`, async ({ phone }) => {
-    await playSteps(phone, [...steps, { gesture: 'hold' }]);
+    await phone.playSteps(...steps, { gesture: 'hold' });
     await restsAs(phone, 'expanded');
     expect(await getTruncatedTexts(phone.card)).toEqual([]);
   });

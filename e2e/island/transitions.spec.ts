@@ -1,6 +1,6 @@
 import { activeCall, directions, message, screenRecording, song } from '../../dev/replay/samples';
 import { expect, test } from '../support';
-import { openCalm, playSteps, restsAs, stopFrames } from './events';
+import { openCalm, restsAs, stopFrames } from './events';
 
 // Each test pauses the page's clock before a transition, so it asserts on the first frame.
 test.beforeEach(async ({ phone, page }) => {
@@ -9,7 +9,7 @@ test.beforeEach(async ({ phone, page }) => {
 });
 
 async function pauseAfter(phone, steps) {
-  await playSteps(phone, steps);
+  await phone.playSteps(...steps);
   await restsAs(phone, 'compact');
   await stopFrames(phone);
 }
@@ -30,7 +30,7 @@ test('locking removes a secret notification’s bubble icon without a fade', asy
   const icon = phone.island.locator('img');
   await expect(icon).toHaveCount(1);
 
-  await playSteps(phone, [{ device: { locked: true } }]);
+  await phone.playSteps({ device: { locked: true } });
   await expect(icon).toHaveCount(0);
 });
 
@@ -38,7 +38,7 @@ test('locking removes a private message line without a fade', async ({ phone }) 
   await pauseAfter(phone, [message('Ferry is late')]);
   await expect(phone.island).toContainText('Ferry is late');
 
-  await playSteps(phone, [{ device: { locked: true } }]);
+  await phone.playSteps({ device: { locked: true } });
   await expect(phone.island).not.toContainText(/Petra Vale|Ferry is late/);
 });
 
@@ -46,7 +46,7 @@ for (const locked of [true, false]) {
   test(`${locked ? 'locking' : 'unlocking'} leaves public content opaque`, async ({ phone }) => {
     await pauseAfter(phone, [{ device: { locked: !locked } }, directions()]);
 
-    await playSteps(phone, [{ device: { locked } }]);
+    await phone.playSteps({ device: { locked } });
     expect(await getEffectiveOpacity(phone.pill.getByText('350 m'))).toBe(1);
   });
 }
@@ -54,6 +54,6 @@ for (const locked of [true, false]) {
 test('the trailing value does not jump onto a red dot that is fading out', async ({ phone }) => {
   await pauseAfter(phone, [activeCall(), directions(), screenRecording()]);
 
-  await playSteps(phone, [{ remove: 'recording' }]);
+  await phone.playSteps({ remove: 'recording' });
   expect(await getEffectiveOpacity(phone.pill.getByText('0:00'))).toBe(0);
 });

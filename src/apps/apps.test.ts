@@ -11,7 +11,7 @@ const labels = (apps) => apps.map(({ label }) => label);
 
 describe('the list of apps', () => {
   it('holds each app once, by name, without Eyot', () => {
-    const found = [
+    const inputApps = [
       app('zebra'),
       app('Éclair', 'org.eclair'),
       app('Eyot', 'app.eyot'),
@@ -20,7 +20,7 @@ describe('the list of apps', () => {
       app('', 'org.late'),
       app('Late\u202e\nlabel', 'org.late'),
     ];
-    expect(labels(listApps(found, 'app.eyot'))).toEqual([
+    expect(labels(listApps(inputApps, 'app.eyot'))).toEqual([
       'Éclair',
       'Late label',
       'org.unnamed',
@@ -29,8 +29,13 @@ describe('the list of apps', () => {
   });
 
   it('reports a label as duplicate only if different packages share it', () => {
-    const found = [app('Clock', 'org.first'), app('clock', 'org.second'), app('Mail'), app('Mail')];
-    expect(findDuplicateLabels(listApps(found, 'app.eyot'))).toEqual(new Set(['CLOCK']));
+    const inputApps = [
+      app('Clock', 'org.first'),
+      app('clock', 'org.second'),
+      app('Mail'),
+      app('Mail'),
+    ];
+    expect(findDuplicateLabels(listApps(inputApps, 'app.eyot'))).toEqual(new Set(['CLOCK']));
   });
 
   const names = [

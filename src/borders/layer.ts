@@ -45,7 +45,7 @@ function createLayer(
   painter: Layer['painter'],
   inks: Ink[],
   settings: Settings<typeof RIM_SETTINGS>,
-  swing: number,
+  maxDisplacement: number,
 ): Layer {
   const { alpha, width, lift, offset, glow, spread } = settings;
   return {
@@ -56,24 +56,24 @@ function createLayer(
     values: Object.values(settings),
     reach: {
       thicknesses: Math.abs(peakOf(lift)) + peakOf(width) / 2,
-      haloes: Math.abs(peakOf(offset)) + swing + (peakOf(glow) > 0 ? peakOf(spread) : 0),
+      haloes: Math.abs(peakOf(offset)) + maxDisplacement + (peakOf(glow) > 0 ? peakOf(spread) : 0),
     },
   };
 }
 
-export function ribbon(inks: Ink[], chosen?: RibbonSettings): Layer {
-  const settings = { ...RIBBON_SETTINGS, ...chosen };
+export function ribbon(inks: Ink[], overrides?: RibbonSettings): Layer {
+  const settings = { ...RIBBON_SETTINGS, ...overrides };
   return createLayer('ribbon', inks, settings, peakOf(settings.wave) + peakOf(settings.wobble));
 }
 
-export function marks(inks: Ink[], chosen: MarkSettings): Layer {
-  const settings = { ...MARK_SETTINGS, ...chosen };
+export function marks(inks: Ink[], overrides: MarkSettings): Layer {
+  const settings = { ...MARK_SETTINGS, ...overrides };
   return createLayer('marks', inks, settings, peakOf(settings.rise));
 }
 
 /** Round marks, `size` thicknesses across. */
-export function dots(inks: Ink[], size: number, chosen: MarkSettings): Layer {
-  return marks(inks, { width: size, stub: size, ...chosen });
+export function dots(inks: Ink[], size: number, overrides: MarkSettings): Layer {
+  return marks(inks, { width: size, stub: size, ...overrides });
 }
 
 /** The faint line that a light or a filling rim runs on. */

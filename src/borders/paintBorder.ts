@@ -53,12 +53,12 @@ export function paintBorder(Skia: SkiaApi, canvas: SkCanvas, frame: BorderFrame)
   const { style, outline, thickness } = frame;
   const phase = ((frame.timeMs * frame.speed) / style.loopMs) % 1;
   const progress = clamp(frame.progress ?? 1, 0, 1);
-  const own = style.own === 'text' ? frame.fgColor : (frame.tint ?? NO_ALBUM_COLOR);
+  const dynamicColor = style.own === 'text' ? frame.fgColor : (frame.tint ?? NO_ALBUM_COLOR);
   const { top, bottom, shoulder, topEdge } = cornersOf(outline);
   const halo = haloOf(thickness);
-  const shared = [outline.x, outline.y, outline.width, outline.height].concat(
+  const sharedUniforms = [outline.x, outline.y, outline.width, outline.height].concat(
     [top, bottom, shoulder, topEdge],
-    [own[0], own[1], own[2]] as number[],
+    [dynamicColor[0], dynamicColor[1], dynamicColor[2]] as number[],
     [thickness, halo],
   );
 
@@ -67,7 +67,9 @@ export function paintBorder(Skia: SkiaApi, canvas: SkCanvas, frame: BorderFrame)
   paint.setAntiAlias(false);
   for (const layer of style.layers) {
     const settings = layer.values.map((value) => valueAt(value, phase, progress));
-    const shader = effectOf(Skia, layer.painter).makeShader(shared.concat(layer.ramp, settings));
+    const shader = effectOf(Skia, layer.painter).makeShader(
+      sharedUniforms.concat(layer.ramp, settings),
+    );
     paint.setShader(shader);
     const outset = layerReach(layer, thickness);
     const inset = Math.min(outset, MAX_INSET_HALOES * halo);

@@ -79,14 +79,14 @@ export const glance: ActivityModule<GlancePayload> = {
   start({ facts, stores, charge, weather, own }, publish) {
     own(
       watch([charge, weather.status, facts.system, facts.bluetooth, stores.modules], () => {
-        const on = stores.modules.getState();
+        const enabledModules = stores.modules.getState();
         const system = facts.system.getState();
-        const devices = on.bluetooth ? facts.bluetooth.getState() : null;
+        const devices = enabledModules.bluetooth ? facts.bluetooth.getState() : null;
         publish([
           createActivity({
             charge: charge.getState(),
-            report: on.weather ? weather.status.getState().report : null,
-            nextAlarmAt: on.alarms ? system.nextAlarmAt : null,
+            report: enabledModules.weather ? weather.status.getState().report : null,
+            nextAlarmAt: enabledModules.alarms ? system.nextAlarmAt : null,
             timeSettings: system,
             devices: devices?.map(deviceFace) ?? [],
           }),

@@ -56,9 +56,9 @@ export function readRecording(shape: Shape): RecordingReading | null {
 
   // Other recorders also keep a notification while they wait to be started.
   const buttons = clockButtons(shape);
-  const waits = !ticker && !buttons.pause && shape.buttons.some(startsRecording);
+  const isIdle = !ticker && !buttons.pause && shape.buttons.some(startsRecording);
   const stoppable = buttons.dismiss || buttons.pause || shape.lines.some(isStopRecordingHint);
-  if (waits || !(builtIn || ticker || stoppable)) return null;
+  if (isIdle || !(builtIn || ticker || stoppable)) return null;
   return {
     kind: 'recording',
     paused: isPaused(shape, buttons),

@@ -30,7 +30,7 @@ function SmallSign({ activity, slot }: SlotProps<WeatherPayload>): ReactNode {
   return <Sign report={activity.payload.report} size={slot.size * ICON_SCALE} />;
 }
 
-/** If not, the temperature moves to the trailing slot. */
+/** When false, the temperature renders in the trailing slot. */
 function canFitTemperature({ width, size }: SlotProps<WeatherPayload>['slot']): boolean {
   return width >= size * 2.4;
 }

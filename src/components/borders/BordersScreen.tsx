@@ -27,7 +27,7 @@ export function BordersScreen(): ReactNode {
   const stored = useStore(settings);
   const saySaved = useSaySaved();
   const { height, fontScale } = useWindowDimensions();
-  const roomy = height / fontScale >= HEIGHT_TO_PIN_SLIDERS;
+  const shouldPinSliders = height / fontScale >= HEIGHT_TO_PIN_SLIDERS;
   const [choice, setChoice] = useState<BorderChoice>({});
   const [{ width, viewHeight, ends }, list] = useListPlacement(FAMILIES);
 
@@ -79,11 +79,11 @@ export function BordersScreen(): ReactNode {
               </Text>
               {` · ${describeStyle(border)}`}
             </Text>
-            {roomy && sliders}
+            {shouldPinSliders && sliders}
           </>
         }
         drawDistance={DRAW_DISTANCE_DP}
-        ListHeaderComponent={roomy ? null : sliders}
+        ListHeaderComponent={shouldPinSliders ? null : sliders}
         renderItem={({ item, index }) => (
           <FamilyGrid
             family={item}

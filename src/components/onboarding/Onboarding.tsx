@@ -41,14 +41,14 @@ export function Onboarding(): ReactNode {
 
   const page = PAGES[pageIndex] ?? PAGES[0];
 
-  const spareAbove = ({ room }: Page): number => height - insets.bottom - room * fontScale;
+  const getFreeHeight = ({ room }: Page): number => height - insets.bottom - room * fontScale;
   // The words and the button come before the pictures.
-  const cramped = (each: Page): boolean => spareAbove(each) < insets.top;
-  const topOf = (each: Page): number =>
-    cramped(each) ? insets.top : Math.max(insets.top + PICTURE_HEIGHT, spareAbove(each));
-  const placed = {
-    opacity: cramped(page) ? 0 : 1,
-    transform: [{ translateY: topOf(page) - PICTURE_HEIGHT }],
+  const exceedsViewport = (each: Page): boolean => getFreeHeight(each) < insets.top;
+  const getContentTop = (each: Page): number =>
+    exceedsViewport(each) ? insets.top : Math.max(insets.top + PICTURE_HEIGHT, getFreeHeight(each));
+  const previewStyle = {
+    opacity: exceedsViewport(page) ? 0 : 1,
+    transform: [{ translateY: getContentTop(page) - PICTURE_HEIGHT }],
   };
 
   function finish(): void {
@@ -67,19 +67,19 @@ export function Onboarding(): ReactNode {
       />
       <View style={styles.fill}>
         {!short && (
-          <Animated.View style={[styles.picture, placed, eased]}>
+          <Animated.View style={[styles.picture, previewStyle, eased]}>
             <IslandPreview
               look={look}
               kind={page.picture}
               state="compact"
-              looping={looping && !cramped(page)}
+              looping={looping && !exceedsViewport(page)}
             />
           </Animated.View>
         )}
         <Pager current={pageIndex} onTurn={setPageIndex}>
           {PAGES.map((each) => (
-            <View key={each.title} style={[styles.fill, { paddingTop: topOf(each) }]}>
-              <PermissionPage page={each} plain={cramped(each) && !short} />
+            <View key={each.title} style={[styles.fill, { paddingTop: getContentTop(each) }]}>
+              <PermissionPage page={each} plain={exceedsViewport(each) && !short} />
             </View>
           ))}
         </Pager>

@@ -58,10 +58,10 @@ export function ScreenFrame({
   const [viewportHeight, setViewportHeight] = useState(0);
   const scrolled = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler((event) => scrolled.set(event.contentOffset.y));
-  const rising = useAnimatedStyle(() => ({
+  const pinnedStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -clamp(scrolled.get(), 0, travel) }],
   }));
-  const appearing = useAnimatedStyle(() => ({
+  const dividerStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrolled.get() - travel, [0, SPACE.lg], [0, 1], 'clamp'),
   }));
 
@@ -79,7 +79,7 @@ export function ScreenFrame({
               sides,
               split && [styles.pinnedBeside, { marginBottom: homeBar }],
               { top: travel },
-              rising,
+              pinnedStyle,
             ]}
           >
             {pinned}
@@ -105,7 +105,7 @@ export function ScreenFrame({
               },
             })}
           </ScrolledContext>
-          {!split && <Animated.View style={[styles.rule, appearing]} />}
+          {!split && <Animated.View style={[styles.rule, dividerStyle]} />}
         </View>
         <Snackbar bottom={homeBar} />
       </View>

@@ -28,12 +28,12 @@ export function LastUpdate(): ReactNode {
   const { timeZone } = useStore(facts.system);
   const status = useStore(weather.status);
   const [refreshing, setRefreshing] = useState(false);
-  const say = useSnackbar();
+  const showSnackbar = useSnackbar();
   const [title, subtitle] = formatHeadline(status, phone.clock.now(), timeZone);
 
   async function refresh(): Promise<void> {
     setRefreshing(true);
-    say(OUTCOMES[await weather.refreshNow()]);
+    showSnackbar(OUTCOMES[await weather.refreshNow()]);
     setRefreshing(false);
   }
 

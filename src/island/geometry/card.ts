@@ -3,7 +3,15 @@ import { clamp } from '@/lib/numbers';
 import type { Rect } from '@/phone';
 
 import { centreOf, grown, overlaps } from './rect';
-import { fitted, homeRow, laneOf, outlineAround, slotsIn, topUnder, type Site } from './site';
+import {
+  fitted,
+  homeRow,
+  laneOf,
+  outlineAround,
+  splitRowIntoSlots,
+  topUnder,
+  type Site,
+} from './site';
 
 export const CARD_PADDING = 18;
 /** A taller body scrolls. */
@@ -46,6 +54,6 @@ export function cardLayout(site: Site, contentHeight: number): CardLayout {
   const whole = { ...row, y: top, height: y + body.height - top };
   const outline = outlineAround(site, whole, cardRadius(look.cornerRadiusDp));
   const inside = grown(row, -Math.max(TOP_ROW.inset, outline.radius * 0.6), 0);
-  const [source, status] = slotsIn(site, inside, TOP_ROW.leastSlot, 0.45);
+  const [source, status] = splitRowIntoSlots(site, inside, TOP_ROW.leastSlot, 0.45);
   return { outline, source, status, body };
 }

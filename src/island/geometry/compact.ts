@@ -9,7 +9,7 @@ import {
   homeRow,
   laneOf,
   outlineAround,
-  slotsIn,
+  splitRowIntoSlots,
   topUnder,
   type Site,
 } from './site';
@@ -124,7 +124,7 @@ export function compactLayout(site: Site, extras: Extras): CompactLayout {
     withoutLine?.pictureSize ?? pictureSizeFor(Math.min(row.height, row.width / 3.5));
   const padding = Math.min(Math.round(pictureSize / 3) + (row.height > 60 ? 4 : 0), row.width / 12);
   const inside = between(row, row.x + padding, rightOf(row) - padding * 1.4);
-  const [leading, trailing] = slotsIn(site, inside, pictureSize, 0.48);
+  const [leading, trailing] = splitRowIntoSlots(site, inside, pictureSize, 0.48);
   let slots: Slots = { leading, trailing, dot: null };
   if (extras.dot) slots = reserveDot(slots, clamp(pictureSize / 3, 6, 10));
   if (withoutLine) slots = limitSlotWidths(slots, withoutLine);

@@ -195,7 +195,7 @@ describe('any look on any screen', () => {
     always(({ compact, extras }) => !compact || !extras.bubble || compact.bubble !== null);
   });
 
-  test('shows the red dot whenever either slot has room for it', () => {
+  test('shows the red dot whenever either slot is at least 10 dp wide', () => {
     always(({ compact, extras }) => {
       if (!compact || !extras.dot) return true;
       return compact.dot !== null || Math.max(compact.leading.width, compact.trailing.width) < 10;

@@ -79,24 +79,32 @@ export function outlineAround(site: Site, body: Rect, radius: number): Outline {
 }
 
 /**
- * Shares a row between two slots: either side of the camera, or side by side where one side of it
- * has less than `least`, unless that would only narrow the second slot. Side by side, the first
- * takes `share` of the room.
+ * Returns a slot on each side of the camera. If one side is narrower than `minWidth`, both slots go
+ * on the wider side, split at `leadingFraction`, unless that would only narrow the second slot.
  */
-export function slotsIn({ camera }: Site, row: Rect, least: number, share: number): [Rect, Rect] {
-  let room = row;
+export function splitRowIntoSlots(
+  { camera }: Site,
+  row: Rect,
+  minWidth: number,
+  leadingFraction: number,
+): [Rect, Rect] {
+  let availableRect = row;
   const avoided = camera && grown(camera, CAMERA_CLEARANCE, 0);
   if (avoided && overlaps(row, avoided)) {
     const before = between(row, row.x, avoided.x);
     const after = between(row, Math.min(rightOf(avoided), rightOf(row)), rightOf(row));
-    if (Math.min(before.width, after.width) >= least) return [before, after];
-    room = before.width > after.width ? before : after;
-    const remainingWidth = room.width - least - GAP_BETWEEN_SLOTS;
-    if (room === before && after.width > remainingWidth) return [before, after];
+    if (Math.min(before.width, after.width) >= minWidth) return [before, after];
+    availableRect = before.width > after.width ? before : after;
+    const remainingWidth = availableRect.width - minWidth - GAP_BETWEEN_SLOTS;
+    if (availableRect === before && after.width > remainingWidth) return [before, after];
   }
-  const split = room.x + clamp(room.width * share, least, room.width);
-  const second = Math.min(split + GAP_BETWEEN_SLOTS, rightOf(room));
-  return [between(room, room.x, split), between(room, second, rightOf(room))];
+  const split =
+    availableRect.x + clamp(availableRect.width * leadingFraction, minWidth, availableRect.width);
+  const second = Math.min(split + GAP_BETWEEN_SLOTS, rightOf(availableRect));
+  return [
+    between(availableRect, availableRect.x, split),
+    between(availableRect, second, rightOf(availableRect)),
+  ];
 }
 
 /** The top of whatever spans the island under `row`: lower still if the camera is in its way. */

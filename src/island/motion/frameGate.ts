@@ -37,14 +37,14 @@ export function createFrameGate(
   const waits = new Set<Wait>();
   const checkAt = movableDeadline(clock, checkForStall);
   let holds = 0;
-  let told: boolean | null = null;
+  let lastFramesNeeded: boolean | null = null;
   let frameRequested = false;
-  let alive = false;
+  let hasRecentActivity = false;
 
-  function tell(): void {
+  function updateFrameRequest(): void {
     const needed = holds > 0 || waits.size > 0;
-    if (needed !== told) overlay.setFramesNeeded(needed);
-    told = needed;
+    if (needed !== lastFramesNeeded) overlay.setFramesNeeded(needed);
+    lastFramesNeeded = needed;
     if (waits.size === 0) return checkAt(null);
     if (!frameRequested) requestFrame(onFrame);
     frameRequested = true;
@@ -57,40 +57,40 @@ export function createFrameGate(
 
   function onFrame(timestamp: number): void {
     frameRequested = false;
-    alive = true;
+    hasRecentActivity = true;
     for (const wait of waits) {
       wait.framesToStart -= 1;
       if (wait.framesToStart > 0) continue;
       wait.endsAt ??= timestamp + wait.motionMs;
       if (timestamp >= wait.endsAt && --wait.framesLeft === 0) finish(wait, true);
     }
-    tell();
+    updateFrameRequest();
   }
 
   function watchForStall(): void {
-    alive = false;
+    hasRecentActivity = false;
     checkAt(clock.now() + FRAME_TIMEOUT_MS);
   }
 
   function checkForStall(): void {
-    if (alive) return watchForStall();
+    if (hasRecentActivity) return watchForStall();
     waits.forEach((wait) => finish(wait, false));
-    tell();
+    updateFrameRequest();
   }
 
   function show(motionMs = 0): Promise<boolean> {
     return new Promise((done) => {
       if (waits.size === 0) watchForStall();
-      else alive = true;
+      else hasRecentActivity = true;
       const framesToStart = motionMs > 0 ? FRAMES_TO_START : 0;
       waits.add({ motionMs, framesToStart, endsAt: null, framesLeft: FRAMES_TO_SHOW, done });
-      tell();
+      updateFrameRequest();
     });
   }
 
   function hold(): Unsubscribe {
     holds++;
-    tell();
+    updateFrameRequest();
     return () => {
       holds--;
       void show();

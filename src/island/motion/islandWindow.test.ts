@@ -5,6 +5,8 @@ import { openIslandWindow } from './islandWindow';
 import { trackTouches } from './touches';
 
 const FRAME_MS = 16;
+const START_DELAY_FRAMES = 2;
+const FRAMES_TO_SHOW = 3;
 const areaOf = (width, height) => {
   const rect = { x: 200 - width / 2, y: 0, width, height };
   return { drawn: rect, touchable: [rect] };
@@ -64,14 +66,14 @@ describe('frames', () => {
     const { gate, pass } = start();
     void gate.show(320);
     await pass(500, { screenOn: false });
-    expect(await pass(1000)).toBe(2 + 320 / FRAME_MS + 3);
+    expect(await pass(1000)).toBe(START_DELAY_FRAMES + 320 / FRAME_MS + FRAMES_TO_SHOW);
   });
 
   test('a stale timestamp on the first frame does not shorten the animation', async () => {
     const { gate, pass, sim, waiting } = start();
     void gate.show(320);
     waiting.pop()(sim.clock.now() - 150);
-    expect(await pass(1000)).toBeGreaterThan(320 / FRAME_MS + 3);
+    expect(await pass(1000)).toBeGreaterThan(320 / FRAME_MS + FRAMES_TO_SHOW);
   });
 
   test('frames that never come are given up', async () => {

@@ -7,7 +7,7 @@ import type { CallReading, ReadingContext } from '../reading';
 import type { Shape } from '../shape';
 import { callButtons } from './buttons';
 import { callerOf, isCallPhrase, numberIn } from './caller';
-import { stateOf } from './state';
+import { getCallState } from './state';
 
 const STATE_BY_CALL_TYPE = new Map<unknown, CallReading['state']>([
   ['incoming', 'ringing'],
@@ -25,7 +25,7 @@ export function readCall(
   if (!(declared || ongoing || urgent || category === 'call')) return null;
   const buttons = callButtons(shape, locale);
   const fromDialer = shape.packageName === defaultDialer;
-  const state = declared ?? stateOf(shape, buttons, fromDialer);
+  const state = declared ?? getCallState(shape, buttons, fromDialer);
   if (!state) return null;
 
   const rings = state === 'ringing';

@@ -68,7 +68,7 @@ function describesCall(shape: Shape): boolean {
 }
 
 /** The state of a call that is posted without CallStyle; null if it is no call. */
-export function stateOf(
+export function getCallState(
   shape: Shape,
   buttons: CallButtons,
   fromDialer: boolean,
@@ -83,8 +83,8 @@ export function stateOf(
   }
 
   const live = ongoing || urgent;
-  const over = besideCalls || hasCallEndedText(shape);
-  if (over && !(live && end)) return null;
+  const hasEnded = besideCalls || hasCallEndedText(shape);
+  if (hasEnded && !(live && end)) return null;
   if (answer && (end || live)) return 'ringing';
   if (live && ringsWithoutAnswer(shape, end)) return 'ringing';
   return ongoing && (end || ticker || describesCall(shape)) ? 'active' : null;

@@ -52,7 +52,7 @@ function BubbleFace({ activity, size, onPressed }: BubbleProps<Activity>): React
 /** The second activity, riding on the bubble that the canvas draws. */
 export function Bubble({ activity, size, onPressed }: BubbleProps<Activity | null>): ReactNode {
   const { shape } = useShell();
-  const riding = useAnimatedStyle(() => {
+  const animatedStyle = useAnimatedStyle(() => {
     const { bubble } = shape.get();
     const { x, y } = centreOf(bubble);
     return {
@@ -69,7 +69,7 @@ export function Bubble({ activity, size, onPressed }: BubbleProps<Activity | nul
       style={[
         styles.bubble,
         { width: size, height: size, pointerEvents: activity ? 'auto' : 'none' },
-        riding,
+        animatedStyle,
       ]}
     >
       <Crossfade id={activity?.id ?? null}>

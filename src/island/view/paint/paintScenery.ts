@@ -45,7 +45,7 @@ export function paintBackdrop(
   canvas: SkCanvas,
   { pill }: Shape,
   { backdrop, backdropPixels, opacity }: Painting,
-  ground: SkColor,
+  backgroundColor: SkColor,
 ): void {
   'worklet';
   if (!backdrop) return;
@@ -64,7 +64,9 @@ export function paintBackdrop(
   const gradient = Skia.Shader.MakeLinearGradient(
     { x, y: from },
     { x, y: from + BACKDROP_RISE },
-    [1, 0.78, 0.42, 0.13, 0].map((alpha) => new Float32Array([...ground.slice(0, 3), alpha])),
+    [1, 0.78, 0.42, 0.13, 0].map(
+      (alpha) => new Float32Array([...backgroundColor.slice(0, 3), alpha]),
+    ),
     null,
     TileMode.Clamp,
   );
